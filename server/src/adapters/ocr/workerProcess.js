@@ -1,0 +1,75 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import os from 'node:os';
+import { UnavailableError, UnprocessableError } from '../../errors.js';
+
+const WORKER_MODULE = new URL('./workerMain.js', import.meta.url);
+
+export function createTimeoutError() {
+  return new UnprocessableError('scan_timeout', 'label recognition did not finish by the deadline');
+}
+
+/**
+ * Starts a child process that recognizes one image at a time. A process, unlike a thread, has its
+ * own heap and its own libuv pool, and can be killed in the middle of WebAssembly code.
+ */
+export function startWorkerProcess(logger) {
+  const child = fork(WORKER_MODULE, {
+    // The server's options and secrets are of no use to the worker.
+    execArgv: [],
+    env: { TMPDIR: os.tmpdir() },
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+  const { pid } = child;
+  // Threads inherit the priority when they are created, so it is set before the worker loads.
+  if (pid) os.setPriority(pid, os.constants.priority.PRIORITY_LOW);
+  logger.info({ workerPid: pid }, 'OCR worker started');
+
+  let isRunning = true;
+  let activeJob = null;
+
+  function handleFailure(details) {
+    if (!isRunning) return;
+    logger.error({ workerPid: pid, ...details }, 'OCR worker failed');
+    stop();
+  }
+
+  function handleMessage({ type, reading, message }) {
+    if (!activeJob) return;
+    if (type === 'draft') activeJob.draft = reading;
+    if (type === 'result') activeJob.resolve(reading);
+    if (type === 'invalidImage') activeJob.reject(new UnprocessableError('invalid_image', message));
+  }
+
+  function handleAbort() {
+    if (activeJob.draft) activeJob.resolve(activeJob.draft);
+    else activeJob.reject(createTimeoutError());
+    stop();
+  }
+
+  async function recognize(image, signal) {
+    try {
+      return await new Promise((resolve, reject) => {
+        activeJob = { resolve, reject, draft: null };
+        signal?.addEventListener('abort', handleAbort);
+        child.send(image);
+      });
+    } finally {
+      signal?.removeEventListener('abort', handleAbort);
+      activeJob = null;
+    }
+  }
+
+  async function stop() {
+    isRunning = false;
+    activeJob?.reject(new UnavailableError('scanner_failed', `OCR worker ${pid} stopped`));
+    if (child.kill('SIGKILL')) await once(child, 'exit');
+  }
+
+  child.on('message', handleMessage);
+  child.on('error', (error) => handleFailure({ err: error }));
+  child.on('exit', (exitCode, signal) => handleFailure({ exitCode, signal }));
+
+  return { recognize, stop, isRunning: () => isRunning };
+}
