@@ -1,11 +1,17 @@
 import path from 'node:path';
 
+function describeError(error) {
+  // A refused connection is an AggregateError with a code and no message.
+  const message = error.message || error.code;
+  return error.cause instanceof Error ? `${message}: ${describeError(error.cause)}` : message;
+}
+
 /** Runs an operator command. A failure prints its message as one line and exits with status 1. */
 export async function runCommand(execute) {
   try {
     await execute();
   } catch (error) {
-    console.error(error.message || error.code);
+    console.error(describeError(error));
     process.exitCode = 1;
   }
 }

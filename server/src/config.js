@@ -1,0 +1,89 @@
+import { cleanEnv, makeValidator, num, port, str } from 'envalid';
+
+function createUrlValidator(protocols) {
+  return makeValidator((value) => {
+    // The message leaves the value out, since it can hold a password.
+    if (!URL.canParse(value) || !protocols.includes(new URL(value).protocol.slice(0, -1))) {
+      throw new Error(`must be a URL that starts with ${protocols.join(':// or ')}://`);
+    }
+    return value.replace(/\/$/, '');
+  });
+}
+
+const httpUrl = createUrlValidator(['https', 'http']);
+const smtpUrl = createUrlValidator(['smtp', 'smtps']);
+const postgresUrl = createUrlValidator(['postgres', 'postgresql']);
+const OPTIONAL = { default: undefined };
+
+function throwProblems({ errors }) {
+  const problems = Object.entries(errors).map(([name, error]) =>
+    error.name === 'EnvMissingError' ? `${name} is required` : `${name}: ${error.message}`,
+  );
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+}
+
+export function readDatabaseUrl(environment) {
+  return cleanEnv(environment, { DATABASE_URL: postgresUrl() }, { reporter: throwProblems })
+    .DATABASE_URL;
+}
+
+/** Returns the settings, or throws an error with one line per problem. */
+export function readConfig(environment) {
+  const variables = cleanEnv(
+    environment,
+    {
+      DATABASE_URL: postgresUrl(),
+      DATABASE_POOL_SIZE: num({ default: 10 }),
+      PORT: port({ default: 3000 }),
+      PUBLIC_URL: httpUrl(),
+      TRUST_PROXY: str({ default: 'loopback' }),
+      LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
+      SMTP_URL: smtpUrl(),
+      MAIL_FROM: str(),
+      CONTACT_EMAIL: str(OPTIONAL),
+      MEDIA_DIRECTORY: str(),
+      OCR_WORKER_COUNT: num({ default: 1 }),
+      APPLE_CLIENT_ID: str(OPTIONAL),
+      APPLE_TEAM_ID: str(OPTIONAL),
+      APPLE_KEY_ID: str(OPTIONAL),
+      APPLE_PRIVATE_KEY: str(OPTIONAL),
+      APPLE_BASE_URL: httpUrl({ default: 'https://appleid.apple.com' }),
+      GOOGLE_CLIENT_ID: str(OPTIONAL),
+      GOOGLE_KEYS_URL: httpUrl({ default: 'https://www.googleapis.com/oauth2/v3/certs' }),
+      AI_BASE_URL: httpUrl(OPTIONAL),
+      AI_MODEL: str(OPTIONAL),
+      AI_API_KEY: str(OPTIONAL),
+    },
+    { reporter: throwProblems },
+  );
+
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
+    port: variables.PORT,
+    publicUrl: variables.PUBLIC_URL,
+    trustProxy: variables.TRUST_PROXY,
+    logLevel: variables.LOG_LEVEL,
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    contactEmail: variables.CONTACT_EMAIL,
+    mediaDirectory: variables.MEDIA_DIRECTORY,
+    ocrWorkerCount: variables.OCR_WORKER_COUNT,
+    apple: variables.APPLE_CLIENT_ID && {
+      clientId: variables.APPLE_CLIENT_ID,
+      teamId: variables.APPLE_TEAM_ID,
+      keyId: variables.APPLE_KEY_ID,
+      privateKey: variables.APPLE_PRIVATE_KEY,
+      baseUrl: variables.APPLE_BASE_URL,
+    },
+    google: variables.GOOGLE_CLIENT_ID && {
+      clientId: variables.GOOGLE_CLIENT_ID,
+      keysUrl: variables.GOOGLE_KEYS_URL,
+    },
+    ai: variables.AI_BASE_URL && {
+      baseUrl: variables.AI_BASE_URL,
+      model: variables.AI_MODEL,
+      apiKey: variables.AI_API_KEY,
+    },
+  };
+}

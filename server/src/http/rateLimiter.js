@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimitError, UnavailableError } from '../errors.js';
+
+/**
+ * Returns a limiter that all server processes share. `consume(subject)` throws a 429 after
+ * `limit` calls in `durationSeconds`. Subjects are stored hashed, since they identify people.
+ * Call it outside transactions: it takes a connection of its own.
+ */
+export function createRateLimiter(database, { name, limit, durationSeconds }) {
+  const limiter = new RateLimiterPostgres({
+    storeClient: database.pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: name,
+    points: limit,
+    duration: durationSeconds,
+  });
+
+  async function consume(subject) {
+    try {
+      await limiter.consume(createHash('sha256').update(subject).digest('base64url'));
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) {
+        const error = new UnavailableError('service_unavailable', 'The database is unavailable');
+        throw Object.assign(error, { cause: rejection });
+      }
+      throw new RateLimitError(
+        'rate_limited',
+        `${name} allows ${limit} requests in ${durationSeconds} seconds`,
+        { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) },
+      );
+    }
+  }
+
+  return { consume };
+}
+
+export async function deleteExpiredRateLimits({ database }) {
+  // rate-limiter-flexible writes `expire` from the system clock.
+  await database.queryRows('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+}

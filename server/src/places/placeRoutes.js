@@ -1,0 +1,19 @@
+import { Router } from 'express';
+import { isModerator } from '../accounts/authorization.js';
+import { searchNearbyPlaces } from './nearbySearch.js';
+import { getPlaceDetails } from './placeDetails.js';
+
+export function createPlaceRouter({ database, clock }) {
+  const router = Router();
+
+  router.get('/places', async (request, response) => {
+    response.json(await searchNearbyPlaces(database, request.query, clock.now()));
+  });
+
+  router.get('/places/:id', async ({ params, user }, response) => {
+    const options = { now: clock.now(), viewerId: user?.id, includeHidden: isModerator(user) };
+    response.json(await getPlaceDetails(database, params.id, options));
+  });
+
+  return router;
+}
