@@ -22,7 +22,7 @@ function estimateRadiusMeters({ population }) {
  * borders, and the nearest centre is often that of a village next to the actual city, so each
  * distance is divided by the city's size.
  */
-export function chooseCity(cities, position) {
+function chooseCity(cities, position) {
   let best = { city: null, score: Infinity };
   for (const city of cities) {
     const distanceMeters = computeDistanceMeters(position, city);
@@ -39,9 +39,13 @@ export function toPlaceCity(city) {
   return { cityId: city.id, city: city.name, country: city.country };
 }
 
-/** As resolvePlaceCity, given the cities around `position` without districts. */
-export function resolveCityAmong(cities, position) {
-  const country = iso1A2Code([position.lng, position.lat], { level: 'territory' });
+/** Returns the ISO 3166-1 code, or null at sea. Overseas territories have their own codes. */
+export function findCountry({ lat, lng }) {
+  return iso1A2Code([lng, lat], { level: 'territory' });
+}
+
+/** As resolvePlaceCity, given the position's country and the cities around it without districts. */
+export function resolveCityAmong(cities, position, country) {
   if (!Object.hasOwn(COUNTRIES, country)) return null;
   const domesticCities = cities.filter((city) => city.country === country);
   const city = chooseCity(domesticCities, position);
@@ -59,5 +63,5 @@ export async function resolvePlaceCity(database, { lat, lng }) {
      WHERE lat BETWEEN $1 AND $2 AND lng BETWEEN $3 AND $4 AND NOT is_district ORDER BY id`,
     [lat - range.lat, lat + range.lat, lng - range.lng, lng + range.lng],
   );
-  return resolveCityAmong(cities, { lat, lng });
+  return resolveCityAmong(cities, { lat, lng }, findCountry({ lat, lng }));
 }

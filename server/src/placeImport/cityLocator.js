@@ -1,0 +1,61 @@
+import { computeDistanceMeters } from '../../../domain/distance.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { toNameKey } from '../cities/cityNames.js';
+import {
+  CANDIDATE_COLUMNS,
+  CANDIDATE_RANGE_DEGREES,
+  findCountry,
+  resolveCityAmong,
+  toPlaceCity,
+} from '../cities/resolveCity.js';
+import { truncateText } from './placeFields.js';
+import { createSpatialIndex } from './spatialIndex.js';
+
+const TAGGED_CITY_RANGE_METERS = 30_000;
+const COUNTRY_CODE = /^[A-Z]{2}$/;
+
+/** Returns the nearest city that has the tagged name, since many towns share theirs. */
+function findTaggedCity(cities, cityTag, position) {
+  const nameKey = toNameKey(cityTag);
+  const [nearest] = cities
+    .filter((city) => city.nameKeys.includes(nameKey))
+    .map((city) => ({ city, distanceMeters: computeDistanceMeters(position, city) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+  return nearest?.distanceMeters <= TAGGED_CITY_RANGE_METERS ? nearest.city : null;
+}
+
+/**
+ * Loads the cities. The returned `locate(element)` gives `{ cityId, city, country }`, or null
+ * outside the covered countries, and tallies its results in `counts`.
+ */
+export async function createCityLocator(database) {
+  const cityIndex = createSpatialIndex(CANDIDATE_RANGE_DEGREES);
+  const rows = await database.queryRows(
+    `SELECT ${CANDIDATE_COLUMNS}, name_keys FROM cities WHERE NOT is_district ORDER BY id`,
+  );
+  for (const city of rows) cityIndex.add(city);
+  const counts = { taggedCount: 0, agreeingCount: 0, missingCount: 0 };
+
+  function locate({ position, tags }) {
+    const { 'addr:city': cityTag = '', 'addr:country': countryTag } = tags;
+    const taggedCountry = COUNTRY_CODE.test(countryTag) ? countryTag : null;
+    const cities = cityIndex
+      .listNear(position)
+      .filter((city) => !taggedCountry || city.country === taggedCountry);
+    // A country tag settles a position at a border, but no tag moves a place across the continent.
+    const country = taggedCountry && cities.length > 0 ? taggedCountry : findCountry(position);
+    const byPosition = resolveCityAmong(cities, position, country);
+
+    const taggedCity = findTaggedCity(cities, cityTag, position);
+    if (taggedCity) {
+      counts.taggedCount += 1;
+      if (taggedCity.id === byPosition?.cityId) counts.agreeingCount += 1;
+      return toPlaceCity(taggedCity);
+    }
+    if (!byPosition || byPosition.cityId) return byPosition;
+    counts.missingCount += 1;
+    return { ...byPosition, city: truncateText(cityTag, LIMITS.placeNameLength) ?? '' };
+  }
+
+  return { locate, counts };
+}
