@@ -72,14 +72,6 @@ export const CONCERN_REASONS = {
     tr: 'Hayvansal yağ. Hayvanın türü veya nasıl kesildiği bilinmiyor.',
     ar: 'دهن حيواني، ولا يُعرف نوع الحيوان أو طريقة ذبحه.',
   },
-  animal_derived: {
-    en: 'Comes from an animal. The animal or the way it was slaughtered is not known.',
-    nl: 'Van dierlijke oorsprong. Het dier of de slachtwijze is niet bekend.',
-    fr: 'D’origine animale. L’animal ou le mode d’abattage est inconnu.',
-    de: 'Tierischen Ursprungs. Das Tier oder die Art der Schlachtung ist nicht bekannt.',
-    tr: 'Hayvansal kaynaklıdır. Hayvanın türü veya nasıl kesildiği bilinmiyor.',
-    ar: 'من أصل حيواني، ولا يُعرف نوع الحيوان أو طريقة ذبحه.',
-  },
   rennet: {
     en: 'Rennet comes from an animal’s stomach unless the label says microbial or plant. Scholars differ on it.',
     nl: 'Stremsel komt uit een dierenmaag, tenzij het etiket microbieel of plantaardig vermeldt. Geleerden verschillen hierover van mening.',
@@ -87,6 +79,14 @@ export const CONCERN_REASONS = {
     de: 'Lab stammt aus dem Tiermagen, sofern es nicht als mikrobiell oder pflanzlich ausgewiesen ist. Die Gelehrten sind sich darüber uneinig.',
     tr: 'Etikette mikrobiyal veya bitkisel yazmıyorsa peynir mayası hayvan midesinden elde edilir. Âlimler bu konuda farklı görüştedir.',
     ar: 'تُستخرج المنفحة من معدة الحيوان ما لم يذكر الملصق أنها ميكروبية أو نباتية، وقد اختلف العلماء في حكمها.',
+  },
+  animal_derived: {
+    en: 'Comes from an animal. The animal or the way it was slaughtered is not known.',
+    nl: 'Van dierlijke oorsprong. Het dier of de slachtwijze is niet bekend.',
+    fr: 'D’origine animale. L’animal ou le mode d’abattage est inconnu.',
+    de: 'Tierischen Ursprungs. Das Tier oder die Art der Schlachtung ist nicht bekannt.',
+    tr: 'Hayvansal kaynaklıdır. Hayvanın türü veya nasıl kesildiği bilinmiyor.',
+    ar: 'من أصل حيواني، ولا يُعرف نوع الحيوان أو طريقة ذبحه.',
   },
   possibly_animal: {
     en: 'Can be made from animals or plants, and the label does not say plant.',

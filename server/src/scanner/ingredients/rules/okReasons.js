@@ -96,12 +96,4 @@ export const OK_REASONS = {
     tr: 'Su, tuz veya başka bir mineral.',
     ar: 'ماء أو ملح أو معدن آخر.',
   },
-  components_listed: {
-    en: 'The label lists what this is made of; see those ingredients.',
-    nl: 'Het etiket vermeldt waaruit dit bestaat; zie die ingrediënten.',
-    fr: 'L’étiquette en détaille la composition ; voir ces ingrédients.',
-    de: 'Das Etikett nennt die Bestandteile; siehe diese Zutaten.',
-    tr: 'Etikette bileşenleri belirtilmiş; o içeriklere bakın.',
-    ar: 'يذكر الملصق مكوّناته؛ راجع تلك المكوّنات.',
-  },
 };

@@ -8,6 +8,22 @@ export const UNKNOWN_REASONS = {
     tr: 'Şüpheli bir içeriğe benziyor, ancak yanlış yazılmış veya okunmuş olabilir. Etiketi kontrol edin.',
     ar: 'يشبه مكوّنًا مثيرًا للشبهة، وقد يكون كُتب أو قُرئ خطأً. راجع الملصق.',
   },
+  mentioned: {
+    en: 'The label names something of concern here, but perhaps not as an ingredient. Check the label.',
+    nl: 'Het etiket noemt hier iets dat aandacht vraagt, maar misschien niet als ingrediënt. Controleer het etiket.',
+    fr: 'L’étiquette cite ici un élément problématique, mais peut-être pas comme ingrédient. Vérifiez l’étiquette.',
+    de: 'Das Etikett nennt hier etwas Bedenkliches, aber vielleicht nicht als Zutat. Bitte das Etikett prüfen.',
+    tr: 'Etikette burada şüpheli bir madde geçiyor, ancak içerik olarak olmayabilir. Etiketi kontrol edin.',
+    ar: 'يذكر الملصق هنا شيئًا مثيرًا للشبهة، وقد لا يكون من المكوّنات. راجع الملصق.',
+  },
+  imitation: {
+    en: 'Named after meat or an alcoholic drink. It may be only a flavour or an imitation.',
+    nl: 'Genoemd naar vlees of een alcoholische drank. Mogelijk is het alleen een smaak of een imitatie.',
+    fr: 'Porte le nom d’une viande ou d’une boisson alcoolisée. Il peut s’agir d’un simple arôme ou d’une imitation.',
+    de: 'Nach Fleisch oder einem alkoholischen Getränk benannt. Es kann nur ein Aroma oder ein Imitat sein.',
+    tr: 'Adını bir etten veya alkollü içkiden alıyor. Yalnızca aroma ya da taklit olabilir.',
+    ar: 'يحمل اسم لحم أو مشروب كحولي، وقد يكون مجرد نكهة أو بديل.',
+  },
   not_recognized: {
     en: 'This ingredient is not in our list.',
     nl: 'Dit ingrediënt staat niet in onze lijst.',

@@ -1,0 +1,100 @@
+import { normalizeText as foldLetters } from '../../../../domain/text.js';
+import { memoizeByKey } from './memoizeByKey.js';
+
+const HTML_MARKUP = /<\/?(?:span|b|i|u|strong|em)\b[^<>]{0,80}>|&(?:quot|lt|gt);/gi;
+// Open Food Facts' _allergen_ marks, trademark signs, soft hyphens and direction marks.
+const INVISIBLE_MARKS = /[_®™\p{Cf}]/gu;
+const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
+
+// A comma is decimal after one or two digits, so that "100,120" stays a pair of E-numbers.
+const NUMBER = String.raw`(?:\d{1,2}[.,٫]\d{1,4}|\d{1,6}(?:\.\d{1,4})?)`;
+const UNIT = String.raw`(?:[%٪°]|(?:[mkμ]?g|gr|[mcd]l|kcal|kj|mm|ppm)(?!\p{L}))`;
+const QUANTITY = String.raw`(?:${NUMBER} ?${UNIT}|[%٪] ?${NUMBER})`;
+const ROMAN_SUFFIX = '(?:i{1,3}|iv|vi?)?';
+
+const TOKEN_PATTERNS = {
+  quantity: String.raw`[(\[] ?${QUANTITY} ?[)\]]|${QUANTITY}`,
+  // OCR reads 1 as l or I, 0 as O, 5 as S and E as a currency sign.
+  eNumber: String.raw`(?:e|ins|[إا]ي|هـ|[€£](?=\d{3}))[ .\-–]{0,2}(?:\d[\dlio]{2,3}|[lis] ?\d[\dlio]{1,2})(?!\d| ?${UNIT})[a-h]?${ROMAN_SUFFIX}(?!\p{L})`,
+  number: String.raw`\d{3,4}[a-f]${ROMAN_SUFFIX}(?!\p{L})|${NUMBER}`,
+  word: String.raw`\p{L}[\p{L}\p{M}]*(?:\d\p{L}[\p{L}\p{M}]*)*|[&+/]`,
+  open: String.raw`[(\[{]`,
+  close: String.raw`[)\]}]`,
+  colon: '[:=]',
+  separator: '[,;،؛•·|]',
+  dash: '[-‐–—]',
+  stop: String.raw`[.!?؟]|\n ?\n`,
+  lineBreak: String.raw`\n`,
+  footnoteMark: String.raw`[*°†]+`,
+};
+const TOKEN_TYPES = Object.keys(TOKEN_PATTERNS);
+const TOKEN = new RegExp(
+  Object.values(TOKEN_PATTERNS)
+    .map((pattern) => `(${pattern})`)
+    .join('|'),
+  'giu',
+);
+
+const OCR_DIGITS = { l: '1', i: '1', o: '0', s: '5' };
+const E_NUMBER_DIGITS = /^(?:e|ins|\P{ASCII}+)\W*([\dlis] ?[\dlio]{2}\d?)/u;
+const SYMBOL_WORDS = { '&': 'and', '+': 'and', '/': 'or' };
+const ABBREVIATIONS = new Set(
+  'min mind max ca approx env conc vit var spp ssp sp vol alc st bzw ggf incl no nr'.split(' '),
+);
+
+/** Returns the text without markup, with ASCII digits and with single spaces. */
+export function cleanLabelText(text) {
+  return text
+    .replace(INVISIBLE_MARKS, '')
+    .normalize('NFKC')
+    .replace(HTML_MARKUP, '')
+    .replace(/&amp;/g, '&')
+    .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+}
+
+const foldWord = memoizeByKey((spelling) => SYMBOL_WORDS[spelling[0]] ?? foldLetters(spelling));
+
+/** 'E-160a(ii)' and 'El6Oa' both give 'e160': an E-number's letters share its rule. */
+function foldENumber(spelling) {
+  const [, digits] = spelling.toLowerCase().match(E_NUMBER_DIGITS) ?? [spelling, spelling];
+  return `e${digits.replace(' ', '').replace(/[lios]/g, (letter) => OCR_DIGITS[letter])}`;
+}
+
+function isAbbreviation(token, periodIndex) {
+  if (token?.type !== 'word' || token.end !== periodIndex) return false;
+  return token.word.length === 1 || ABBREVIATIONS.has(token.word);
+}
+
+/** A list with one ingredient a line has fewer commas than line breaks. */
+function isOneIngredientPerLine(text) {
+  return (text.match(/[,;،]/g)?.length ?? 0) * 2 < (text.match(/\n/g)?.length ?? 0);
+}
+
+/**
+ * Splits cleaned text into `{ type, word, start, end }` tokens. Words and numbers have a folded
+ * `word`; an E-number is a word.
+ */
+export function tokenize(text) {
+  const isLineBreakSeparator = isOneIngredientPerLine(text);
+  const tokens = [];
+  for (const match of text.matchAll(TOKEN)) {
+    const spelling = match[0];
+    const start = match.index;
+    const previous = tokens.at(-1);
+    let type = TOKEN_TYPES[match.indexOf(spelling, 1) - 1];
+    let word = '';
+    if (type === 'word') word = foldWord(spelling);
+    else if (type === 'number') word = spelling.toLowerCase();
+    else if (type === 'eNumber') [type, word] = ['word', foldENumber(spelling)];
+    else if (spelling === '.' && isAbbreviation(previous, start)) continue;
+    else if (type === 'lineBreak') {
+      if (!isLineBreakSeparator || previous?.type === 'dash') continue;
+      type = 'separator';
+    }
+    tokens.push({ type, word, start, end: start + spelling.length });
+  }
+  return tokens;
+}
