@@ -17,16 +17,21 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 // Combining marks (accents, Arabic vowels and hamza), the Arabic tatweel, and apostrophes.
 const IGNORED_CHARACTERS = /[\p{M}\u0640'’‘`ʻʼʾʿ]/gu;
 
-/**
- * Returns lower-case words separated by single spaces, without accents or letter variants.
- * 'Köln' and 'Koeln' both give 'koln'; 'İSTANBUL' and 'ıstanbul' both give 'istanbul'.
- */
-export function normalizeText(text) {
+/** Returns `text` in lower case, without accents or letter variants. */
+export function foldLetters(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
-    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter])
+    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter]);
+}
+
+/**
+ * Returns folded words separated by single spaces. 'Köln' and 'Koeln' both give 'koln';
+ * 'İSTANBUL' and 'ıstanbul' both give 'istanbul'.
+ */
+export function normalizeText(text) {
+  return foldLetters(text)
     .replace(/([aou])e/g, '$1')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();

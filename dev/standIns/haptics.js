@@ -1,0 +1,8 @@
+export function createFakeHaptics() {
+  const events = [];
+  return {
+    events,
+    tick: () => events.push('tick'),
+    notifySuccess: () => events.push('success'),
+  };
+}

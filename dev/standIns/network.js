@@ -1,0 +1,17 @@
+import { createEmitter } from './createEmitter.js';
+
+export function createFakeNetwork({ isConnected = true } = {}) {
+  const changes = createEmitter();
+  const network = {
+    isConnected,
+    subscribe(listener) {
+      listener(network.isConnected);
+      return changes.subscribe(listener);
+    },
+    setConnected(newIsConnected) {
+      network.isConnected = newIsConnected;
+      changes.emit(newIsConnected);
+    },
+  };
+  return network;
+}

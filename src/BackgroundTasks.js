@@ -1,0 +1,17 @@
+import { useAccountSync } from './hooks/useAccountSync.js';
+import { useConnectionMonitor } from './hooks/useConnectionMonitor.js';
+import { useFavouriteSync } from './hooks/useFavouriteSync.js';
+import { useLocationSync } from './hooks/useLocationSync.js';
+import { useReminderSync } from './hooks/useReminderSync.js';
+import { useSavedCitySync } from './hooks/useSavedCitySync.js';
+
+/** Work that belongs to no screen. It is a leaf component, so its updates re-render nothing else. */
+export default function BackgroundTasks() {
+  useConnectionMonitor();
+  useLocationSync();
+  useSavedCitySync();
+  useReminderSync();
+  useAccountSync();
+  useFavouriteSync();
+  return null;
+}

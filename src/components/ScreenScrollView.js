@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset.js';
+import { usePullToRefresh } from '../hooks/usePullToRefresh.js';
+import { SPACING } from '../utils/theme.js';
+import { useTheme } from './ThemeContext.js';
+
+/** `header` scrolls with the padded content. `onRefresh` returns a promise. */
+export default function ScreenScrollView({ header, onRefresh, children }) {
+  const { headerGradient } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const [isAtTop, setIsAtTop] = useState(true);
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.container}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl progressViewOffset={header ? insets.top : 0} {...refreshProps} />
+          )
+        }
+        scrollEventThrottle={32}
+        onScroll={
+          header
+            ? (event) => setIsAtTop(Math.abs(event.nativeEvent.contentOffset.y) < 1)
+            : undefined
+        }
+      >
+        {header}
+        <View style={[styles.content, { paddingBottom: SPACING.lg + bottomInset }]}>
+          {children}
+        </View>
+      </ScrollView>
+      {/* Keeps the light status bar readable once the header has moved away. */}
+      {!isAtTop && (
+        <View
+          style={[
+            styles.statusBarCover,
+            { height: insets.top, backgroundColor: headerGradient[0] },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
+  statusBarCover: { position: 'absolute', top: 0, start: 0, end: 0 },
+});

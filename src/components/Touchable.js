@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of everything that can be tapped: a button role and pressed and disabled states. */
+export default function Touchable({ role = 'button', isDisabled = false, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

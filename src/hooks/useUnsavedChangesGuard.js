@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../components/DialogProvider.js';
+
+/**
+ * Asks before the screen is left while `hasUnsavedChanges`. Returns `leaveScreen(navigate)`, which
+ * leaves without asking, for use after a save; it goes back by default.
+ */
+export function useUnsavedChangesGuard(hasUnsavedChanges) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const askConfirmation = useConfirmation();
+  const isLeavingRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const mayLeave =
+      isLeavingRef.current ||
+      (await askConfirmation({
+        title: t('form.discardTitle'),
+        message: t('form.discardMessage'),
+        confirmLabel: t('form.discard'),
+        cancelLabel: t('form.keepEditing'),
+        isDestructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return function leaveScreen(navigate = navigation.goBack) {
+    isLeavingRef.current = true;
+    navigate();
+  };
+}

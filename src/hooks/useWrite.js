@@ -1,0 +1,80 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../api/apiError.js';
+import { useToast } from '../components/ToastProvider.js';
+import { requireSignIn } from '../navigation/signInFlow.js';
+import { selectIsOffline, useConnectionStore } from '../stores/connectionStore.js';
+import { getErrorMessage } from '../utils/errorMessages.js';
+import { useServices } from './useServices.js';
+
+/**
+ * The one way to send a write. It is blocked offline, leads a guest or an expired session through
+ * Sign-in and then resumes, and repeats its idempotency key when the same input is retried.
+ *
+ * @param {(input: any, options: { idempotencyKey: string }) => Promise<any>} sendRequest
+ * @param {object} [options]
+ * @param {(result: any, input: any) => void} [options.onSuccess]
+ * @param {(error: ApiError, input: any) => void} [options.onError]
+ * @param {string} [options.successMessage] shown as a toast
+ * @param {boolean} [options.showsErrorToast] for one-tap actions, which have no ErrorBanner
+ * @param {boolean} [options.isPublic] when no session is needed
+ */
+export function useWrite(
+  sendRequest,
+  { onSuccess, onError, successMessage, showsErrorToast, isPublic } = {},
+) {
+  const { t } = useTranslation();
+  const { system, haptics } = useServices();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const attemptRef = useRef(null);
+
+  function getIdempotencyKey(input) {
+    const serializedInput = JSON.stringify(input ?? null);
+    if (attemptRef.current?.serializedInput !== serializedInput) {
+      attemptRef.current = { serializedInput, idempotencyKey: system.createUuid() };
+    }
+    return attemptRef.current.idempotencyKey;
+  }
+
+  const mutation = useMutation({
+    async mutationFn(input) {
+      if (selectIsOffline(useConnectionStore.getState())) {
+        throw new ApiError({ code: 'offline', message: 'Writes are blocked while offline' });
+      }
+      return sendRequest(input, { idempotencyKey: getIdempotencyKey(input) });
+    },
+    onSuccess(result, input) {
+      attemptRef.current = null;
+      // Only mounted queries refetch, and no list can miss a change.
+      queryClient.invalidateQueries();
+      if (successMessage) {
+        haptics.notifySuccess();
+        showToast(successMessage);
+      }
+      onSuccess?.(result, input);
+    },
+    onError(error, input) {
+      if (error.status === 401 && !isPublic) {
+        requireSignIn(() => mutation.mutate(input));
+      } else if (showsErrorToast) {
+        showToast(getErrorMessage(error, t), { isError: true });
+      }
+      onError?.(error, input);
+    },
+  });
+
+  function submit(input) {
+    if (isPublic || selectIsOffline(useConnectionStore.getState())) mutation.mutate(input);
+    else requireSignIn(() => mutation.mutate(input));
+  }
+
+  return {
+    submit,
+    retry: () => submit(mutation.variables),
+    reset: mutation.reset,
+    isPending: mutation.isPending,
+    error: mutation.error,
+  };
+}

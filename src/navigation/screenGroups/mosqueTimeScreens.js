@@ -1,0 +1,1 @@
+export const MOSQUE_TIME_SCREENS = {};
