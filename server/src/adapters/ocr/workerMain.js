@@ -1,19 +1,38 @@
 // Entry point of an OCR worker process. An unexpected error ends the process; the pool replaces it.
-import { openImage } from '../../media/openImage.js';
+import sharp from 'sharp';
+import { decodePhoto, extractBrightness, extractWidestChannel } from './photo.js';
+import { readLabel } from './readLabel.js';
 import { startTesseract } from './tesseractEngine.js';
 
-const enginePromise = startTesseract(['eng', 'nld', 'fra', 'deu', 'tur', 'ara']);
+// One worker takes one core, and no image is seen twice.
+sharp.concurrency(1);
+sharp.cache(false);
 
-process.on('disconnect', () => process.exit());
-process.on('message', async (imageBuffer) => {
-  let image;
+const enginePromise = startTesseract();
+
+function sendDraft(reading) {
+  if (reading.text) process.send({ type: 'draft', reading });
+}
+
+async function handleImage(imageBuffer) {
+  let photo;
   try {
-    const pipeline = await openImage(imageBuffer);
-    image = await pipeline.resize(1600, 1600, { fit: 'inside' }).greyscale().png().toBuffer();
+    photo = await decodePhoto(imageBuffer);
   } catch (error) {
     process.send({ type: 'invalidImage', message: error.message });
     return;
   }
-  const { data } = await (await enginePromise).recognize(image);
-  process.send({ type: 'result', reading: { text: data.text, confidence: data.confidence } });
-});
+  const engine = await enginePromise;
+  let reading = await readLabel(engine, await extractBrightness(photo), sendDraft);
+  if (!reading.text)
+    reading = await readLabel(engine, await extractWidestChannel(photo), sendDraft);
+  process.send({ type: 'result', reading });
+}
+
+process.on('message', handleImage);
+
+// A terminal or a service manager signals the whole process group. The server then finishes its
+// requests before it stops its workers, so a worker ends only with its connection to the server.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+process.on('disconnect', () => process.exit());
+if (!process.connected) process.exit();

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import os from 'node:os';
 import { UnavailableError, UnprocessableError } from '../../errors.js';
+import { createInvalidImageError } from '../../media/openImage.js';
 
 const WORKER_MODULE = new URL('./workerMain.js', import.meta.url);
 
@@ -39,7 +39,7 @@ export function startWorkerProcess(logger) {
     if (!activeJob) return;
     if (type === 'draft') activeJob.draft = reading;
     if (type === 'result') activeJob.resolve(reading);
-    if (type === 'invalidImage') activeJob.reject(new UnprocessableError('invalid_image', message));
+    if (type === 'invalidImage') activeJob.reject(createInvalidImageError(message));
   }
 
   function handleAbort() {
@@ -64,7 +64,7 @@ export function startWorkerProcess(logger) {
   async function stop() {
     isRunning = false;
     activeJob?.reject(new UnavailableError('scanner_failed', `OCR worker ${pid} stopped`));
-    if (child.kill('SIGKILL')) await once(child, 'exit');
+    if (child.kill('SIGKILL')) await new Promise((resolve) => child.once('exit', resolve));
   }
 
   child.on('message', handleMessage);
