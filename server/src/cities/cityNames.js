@@ -10,3 +10,9 @@ export function listTrailingNameKeys(name) {
   const words = normalizeText(name).split(' ');
   return words.map((_word, index) => words.slice(index).join(''));
 }
+
+/** Returns the keys from the start to each word, longest first: 'Leer (Ostfriesland)' ends in 'leer'. */
+export function listLeadingNameKeys(name) {
+  const words = normalizeText(name).split(' ');
+  return words.map((_word, index) => words.slice(0, words.length - index).join(''));
+}

@@ -1,6 +1,7 @@
+import { COUNTRIES } from '../../../domain/countries.js';
 import { computeDistanceMeters } from '../../../domain/distance.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { toNameKey } from '../cities/cityNames.js';
+import { listLeadingNameKeys } from '../cities/cityNames.js';
 import {
   CANDIDATE_COLUMNS,
   CANDIDATE_RANGE_DEGREES,
@@ -14,14 +15,19 @@ import { createSpatialIndex } from './spatialIndex.js';
 const TAGGED_CITY_RANGE_METERS = 30_000;
 const COUNTRY_CODE = /^[A-Z]{2}$/;
 
-/** Returns the nearest city that has the tagged name, since many towns share theirs. */
+/**
+ * Returns the nearest city that has the tagged name, since many towns share theirs. GeoNames often
+ * leaves out a qualifier, so 'Rottenburg am Neckar' also finds Rottenburg.
+ */
 function findTaggedCity(cities, cityTag, position) {
-  const nameKey = toNameKey(cityTag);
-  const [nearest] = cities
-    .filter((city) => city.nameKeys.includes(nameKey))
-    .map((city) => ({ city, distanceMeters: computeDistanceMeters(position, city) }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters);
-  return nearest?.distanceMeters <= TAGGED_CITY_RANGE_METERS ? nearest.city : null;
+  for (const nameKey of listLeadingNameKeys(cityTag)) {
+    const [nearest] = cities
+      .filter((city) => city.nameKeys.includes(nameKey))
+      .map((city) => ({ city, distanceMeters: computeDistanceMeters(position, city) }))
+      .sort((first, second) => first.distanceMeters - second.distanceMeters);
+    if (nearest?.distanceMeters <= TAGGED_CITY_RANGE_METERS) return nearest.city;
+  }
+  return null;
 }
 
 /**
@@ -38,12 +44,14 @@ export async function createCityLocator(database) {
 
   function locate({ position, tags }) {
     const { 'addr:city': cityTag = '', 'addr:country': countryTag } = tags;
-    const taggedCountry = COUNTRY_CODE.test(countryTag) ? countryTag : null;
-    const cities = cityIndex
-      .listNear(position)
-      .filter((city) => !taggedCountry || city.country === taggedCountry);
-    // A country tag settles a position at a border, but no tag moves a place across the continent.
-    const country = taggedCountry && cities.length > 0 ? taggedCountry : findCountry(position);
+    if (COUNTRY_CODE.test(countryTag) && !Object.hasOwn(COUNTRIES, countryTag)) return null;
+
+    // The country tag settles a position near a border. Far from that country it is a mistake.
+    const nearbyCities = cityIndex.listNear(position);
+    const domesticCities = nearbyCities.filter((city) => city.country === countryTag);
+    const isCountryTagValid = domesticCities.length > 0;
+    const cities = isCountryTagValid ? domesticCities : nearbyCities;
+    const country = isCountryTagValid ? countryTag : findCountry(position);
     const byPosition = resolveCityAmong(cities, position, country);
 
     const taggedCity = findTaggedCity(cities, cityTag, position);

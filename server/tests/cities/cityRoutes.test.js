@@ -52,6 +52,18 @@ describe('search by name', () => {
     expect(await listNames({ q: 'berg' })).toEqual(['Bergen', 'Bergheim', 'Bergedorf']);
   });
 
+  it('leaves out matches on the start of an alternate name next to an exact match', async () => {
+    await createCityWithPlace({ name: 'Köln' });
+    await createTestCity(server, { name: 'Deutz', alternateNames: ['Köln-Deutz'] });
+    expect(await listNames({ q: 'Köln' })).toEqual(['Köln']);
+  });
+
+  it('lists a match on the displayed name before one on an alternate name', async () => {
+    await createTestCity(server, { name: 'Braunschweig', alternateNames: ['Brunswick'] });
+    await createTestCity(server, { name: 'Brugge', population: 118_000 });
+    expect(await listNames({ q: 'bru' })).toEqual(['Brugge', 'Braunschweig']);
+  });
+
   it('keeps an exact match within the limit of 20', async () => {
     for (let index = 0; index < 20; index += 1) {
       await createCityWithPlace({ name: `Waldstadt ${index}` });
