@@ -1,6 +1,7 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parseWebsite } from '../../../domain/contactDetails.js';
 import { SPOKEN_LANGUAGES, UI_LANGUAGES } from '../../../domain/languages.js';
 import { LIMITS } from '../../../domain/limits.js';
+import { parsePhone } from '../places/parsePhone.js';
 import { hasValue, isLanguageSpoken, readHalalListing } from './classifyTags.js';
 
 const NAME_KEYS = ['name', 'official_name', ...UI_LANGUAGES.map((language) => `name:${language}`)];
@@ -13,7 +14,6 @@ const FACILITY_KEYS = {
   wheelchair_access: ['wheelchair'],
 };
 const PRESENT_VALUES = ['yes', 'designated', 'surface', 'underground', 'multi-storey', 'rooftop'];
-const URL_SCHEME = /^[a-z][a-z0-9+-]*:/i;
 
 export function truncateText(text, maximumLength) {
   return text ? [...text].slice(0, maximumLength).join('').trim() : null;
@@ -23,21 +23,6 @@ export function truncateText(text, maximumLength) {
 function readFirstValue(tags, keys, parseValue) {
   const values = keys.flatMap((key) => tags[key]?.split(';') ?? []);
   return values.map((value) => parseValue(value.trim())).find(Boolean) ?? null;
-}
-
-function parsePhone(text, country) {
-  const phoneNumber = parsePhoneNumberFromString(text.split(',')[0], country);
-  const phone = phoneNumber?.isPossible() ? phoneNumber.formatInternational() : null;
-  return phone?.length <= LIMITS.phoneLength ? phone : null;
-}
-
-function parseWebsite(text) {
-  const urlText = URL_SCHEME.test(text) ? text : `https://${text}`;
-  if (!URL.canParse(urlText)) return null;
-  const { protocol, hostname, username, password, href } = new URL(urlText);
-  const isWebAddress =
-    /^https?:$/.test(protocol) && /\.[a-z]/.test(hostname) && !username && !password;
-  return isWebAddress && href.length <= LIMITS.websiteLength ? href : null;
 }
 
 function readAddress(tags) {
@@ -56,7 +41,7 @@ export function readPlaceFields(tags, country) {
     name: readName(tags),
     nameAr: truncateText(tags['name:ar'], LIMITS.placeNameLength),
     address: readAddress(tags),
-    phone: readFirstValue(tags, PHONE_KEYS, (text) => parsePhone(text, country)),
+    phone: readFirstValue(tags, PHONE_KEYS, (text) => parsePhone(text.split(',')[0], country)),
     website: readFirstValue(tags, WEBSITE_KEYS, parseWebsite),
     languages: SPOKEN_LANGUAGES.filter((language) => isLanguageSpoken(tags, language)),
     facilities: Object.keys(FACILITY_KEYS).filter((facility) =>
