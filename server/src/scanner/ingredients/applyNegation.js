@@ -1,37 +1,54 @@
 import { hasKind, isConcern, isSubstance } from './kindQueries.js';
-import { CLAUSE_BOUNDARY_KINDS, NEGATION_KINDS } from './rules/kinds.js';
+import {
+  CLAUSE_BOUNDARY_KINDS,
+  COORDINATOR_KINDS,
+  NEGATION_KINDS,
+  SPECIES_KINDS,
+} from './rules/kinds.js';
 
 const SKIPPED_KINDS = ['filler', 'link'];
-const CLAIM_KINDS = ['form', 'nutrient', 'additive_class', 'modifier', ...SKIPPED_KINDS];
-const COORDINATOR_KINDS = ['conjunction', 'alternative'];
+const ANIMAL_KINDS = ['pig', 'animal_origin', ...SPECIES_KINDS];
+const GENERIC_KINDS = ['meat', 'gelatin', 'animal_fat', 'nutrient', 'form', 'additive_class'];
+// These languages join two nouns without a preposition.
+const UNLINKED_LANGUAGES = ['ar', 'tr'];
 // "Not certified halal" must not read as halal, however far the negation reaches.
 const CLAIMED_KINDS = ['halal', 'vegetarian'];
 
+/** Tests whether two nouns are one name: "pork fat", "viande de porc" or "لحم الخنزير". */
+function continuesName(previous, part, isLinked) {
+  if (ANIMAL_KINDS.includes(previous.kind)) return GENERIC_KINDS.includes(part.kind);
+  const isJoined = isLinked || part.languages.some((code) => UNLINKED_LANGUAGES.includes(code));
+  return isJoined && GENERIC_KINDS.includes(previous.kind) && ANIMAL_KINDS.includes(part.kind);
+}
+
 /**
  * Returns the parts that a negation covers, from `candidates` in order of distance. It covers one
- * word, so "sans couenne jambon" keeps the ham, and one more after each "or". A claim that stands
- * alone also covers whole terms and "and": "sans viande de porc et alcool".
+ * word, so "no salt ham" keeps the ham, and one more after each "or". A claim that stands alone
+ * also covers two-noun names and "and": "sans viande de porc et alcool".
  */
 function takeNegatedParts(candidates, isClaim) {
   const negated = [];
-  let lastWord = null;
   let expectsWord = true;
+  let isLinked = false;
   for (const part of candidates) {
-    const continuesTerm =
-      isClaim &&
-      lastWord !== null &&
-      (isConcern(lastWord) || CLAIM_KINDS.includes(lastWord.kind)) &&
-      (isConcern(part) || CLAIM_KINDS.includes(part.kind));
-    if (part.kind === 'alternative' || (isClaim && part.kind === 'conjunction')) {
+    const previous = negated.at(-1);
+    const isEnumerable = previous && (isConcern(previous) || GENERIC_KINDS.includes(previous.kind));
+    if (part.kind === 'alternative' || (part.kind === 'conjunction' && isClaim && isEnumerable)) {
       expectsWord = true;
     } else if (CLAUSE_BOUNDARY_KINDS.includes(part.kind)) {
       break;
-    } else if (!(expectsWord && SKIPPED_KINDS.includes(part.kind))) {
-      if (!expectsWord && !continuesTerm && part.start !== lastWord.start) break;
-      lastWord = part;
-      expectsWord = false;
+    } else if (SKIPPED_KINDS.includes(part.kind)) {
+      isLinked = true;
+    } else if (
+      expectsWord ||
+      part.start === previous.start ||
+      (isClaim && continuesName(previous, part, isLinked))
+    ) {
+      negated.push(part);
+      expectsWord = isLinked = false;
+    } else {
+      break;
     }
-    negated.push(part);
   }
   return negated;
 }

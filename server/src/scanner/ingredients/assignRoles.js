@@ -4,8 +4,8 @@
 // - 'aside': other label text. Only a concern is reported.
 // - 'mention': probably no ingredient, as in a serving suggestion. A concern becomes unknown.
 import { hasKind, isOkSubstance } from './kindQueries.js';
+import { COORDINATOR_KINDS } from './rules/kinds.js';
 
-const COORDINATOR_KINDS = ['conjunction', 'alternative'];
 // A statement can name each of the EU's 14 allergens.
 const MAX_ENUMERATION_LENGTH = 16;
 const MAX_CLAIM_LENGTH = 6;
@@ -18,6 +18,7 @@ function setRole(entries, role) {
 
 /** Recognizes an ingredient list that has no heading of its own, such as a translation. */
 function looksLikeList(entries) {
+  if (entries.slice(0, 2).some(({ parts }) => parts[0].kind === 'trace')) return false;
   const foodCount = entries.filter(
     ({ parts }) => parts.some(isOkSubstance) && !hasKind(parts, ['unrecognized']),
   ).length;
@@ -45,12 +46,12 @@ function findEnumeration(entries, startIndex) {
 function markTrace(entries, index) {
   const first = entries[index];
   const { members, isClosed } = findEnumeration(entries, index);
-  const isDelimited = first.isFirst && first.bracket?.endIndex !== null;
+  const isDelimited = (first.isFirst && first.bracket?.endIndex !== null) || first.role === 'aside';
   if (isDelimited) setRole(members, 'trace');
   else if (isClosed) setRole(members, 'mention');
   // Without punctuation around it, a statement covers only what stands before the next comma.
   setRole(members.slice(0, first.precedesColon ? 2 : 1), 'trace');
-  if (isDelimited && !first.bracket) setRole(entries.slice(index + members.length), 'aside');
+  if (first.isFirst && !first.bracket) setRole(entries.slice(index + members.length), 'aside');
 }
 
 /** "Free from pork, alcohol and gelatin" */
@@ -72,6 +73,8 @@ function markStatements(entries, isFirstList) {
   if (entries[0].parts[0].kind === 'negation') markLeadingClaim(entries);
   if (!isFirstList) markTrailingClaim(entries);
   entries.forEach((entry, index) => {
+    if (!isFirstList && entry.role === 'list' && hasKind(entry.parts, ['remark']))
+      entry.role = 'aside';
     if (entry.parts[0].kind === 'trace') markTrace(entries, index);
     else if (entry.parts.at(-1).kind === 'trace_suffix') entry.role = 'trace';
   });

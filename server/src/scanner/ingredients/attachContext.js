@@ -3,10 +3,10 @@
 // into the entry that they describe.
 import { hasKind, isSubstance } from './kindQueries.js';
 import { LEXICON } from './lexicon.js';
-import { QUALIFIER_KINDS } from './rules/kinds.js';
+import { ALCOHOL_KINDS, QUALIFIER_KINDS, SPECIES_KINDS } from './rules/kinds.js';
 
 const LINK = { kind: 'link', languages: [] };
-const ANIMAL_SOURCE_KINDS = ['pig', 'livestock', 'laying_bird', 'animal_origin', 'fish'];
+const ANIMAL_SOURCE_KINDS = ['pig', 'animal_origin', 'fish', ...SPECIES_KINDS];
 const SOURCE_KINDS_BY_KIND = {
   gelatin: ANIMAL_SOURCE_KINDS,
   animal_part: ANIMAL_SOURCE_KINDS,
@@ -14,7 +14,7 @@ const SOURCE_KINDS_BY_KIND = {
   usually_pork: ANIMAL_SOURCE_KINDS,
   rennet: ANIMAL_SOURCE_KINDS,
   possibly_animal: [...ANIMAL_SOURCE_KINDS, 'oil_crop'],
-  vinegar: ['wine', 'alcoholic_drink', 'ethanol'],
+  vinegar: ALCOHOL_KINDS,
 };
 
 function isQualifier({ kind }) {
@@ -31,13 +31,14 @@ function appendSources(entry, parts) {
   }
 }
 
-/** Reads the numbers in "colour (120)", "E (100, 120)" and "E100, 120" as E-numbers. */
-function resolveBareNumbers(entry, previous) {
+/** Reads the numbers in "colour (120)", "E (100, 120)" and "colours: caramel, 120" as E-numbers. */
+function resolveBareNumbers(entry, previous, followsClass) {
   const { parts, parent } = entry;
   const parentPart = parent?.parts.at(-1);
   let isExpected =
     parentPart?.kind === 'additive_class' ||
     parentPart?.word === 'e' ||
+    (followsClass && entry.role === 'list' && parts.length === 1) ||
     /^e\d/.test(previous?.parts.at(-1)?.word);
   for (const part of parts) {
     const word = part.kind === 'number' ? `e${Number.parseInt(part.word, 10)}` : null;
@@ -115,8 +116,10 @@ function applyFootnotes(entries, text) {
 /** Changes the entries in place. An absorbed entry is left without parts. */
 export function attachContext(entries, text) {
   const plantEntries = new Set();
+  let followsClass = false;
   entries.forEach((entry, index) => {
-    resolveBareNumbers(entry, entries[index - 1]);
+    resolveBareNumbers(entry, entries[index - 1], followsClass);
+    followsClass ||= hasKind(entry.parts, ['additive_class']);
     removePlaceNames(entry, plantEntries.has(entry.parent));
     if (entry.parts.findLast(isSubstance)?.kind === 'plant') plantEntries.add(entry);
   });

@@ -1,8 +1,10 @@
 import { LIMITS } from '../../../../domain/limits.js';
 import { countCharacters } from '../../../../domain/text.js';
 import { assessEntry } from './assessEntry.js';
+import { hasKind } from './kindQueries.js';
 import { formatEntryName, parseLabel } from './parseLabel.js';
 import { getReasonText, getVerdict } from './reasons.js';
+import { SPECIES_KINDS } from './rules/kinds.js';
 
 // Running text has many short words that are one letter away from a term of concern.
 const MIN_ASIDE_NEAR_MISS_LENGTH = 6;
@@ -50,7 +52,9 @@ function selectItemFindings(findings) {
       concernGroups.length > 0
         ? concernGroups.every((group) => listGroups.has(group))
         : listReasonCodes.has(reasonCode);
-    if (isReported) return [];
+    const isListedPork =
+      reasonCode === 'meat' && listGroups.has('pork') && !hasKind(entry.parts, SPECIES_KINDS);
+    if (isReported || isListedPork) return [];
     const isProductName =
       entry.isBeforeList && listNamesMeat && NAME_REASON_CODES.includes(reasonCode);
     return entry.role === 'mention' || isProductName ? { entry, ...MENTION } : finding;

@@ -1,4 +1,4 @@
-import { isSubstance } from './kindQueries.js';
+import { isOkSubstance, isSubstance } from './kindQueries.js';
 import { LEXICON } from './lexicon.js';
 import { QUALIFIER_KINDS } from './rules/kinds.js';
 
@@ -10,9 +10,10 @@ const LINKING_LETTERS = {
 };
 const OTHER_MEMBER_KINDS = [...QUALIFIER_KINDS, 'modifier', 'negation_suffix'];
 const MIN_MEMBER_LENGTH = 2;
+const MIN_TRUNCATED_LENGTH = 5;
 const MAX_COMPOUND_LENGTH = 50;
 
-function findMember(word, language) {
+function findMeaning(word, language) {
   return LEXICON.terms
     .get(word)
     ?.meanings.find(
@@ -22,19 +23,33 @@ function findMember(word, language) {
     );
 }
 
+function findMember(word, language) {
+  const meaning = findMeaning(word, language);
+  if (meaning || language !== 'de' || word.length < MIN_TRUNCATED_LENGTH) return meaning;
+  // A German noun can drop its final e: Erdbeere gives Erdbeersaft.
+  const truncated = findMeaning(`${word}e`, language);
+  return truncated && isOkSubstance(truncated) ? truncated : undefined;
+}
+
+/** Prefers fewer members, then fewer linking letters: Blüte-n-honig, not Blut-en-honig. */
+function compareSplits(first, second) {
+  return first.members.length - second.members.length || first.linkLength - second.linkLength;
+}
+
 function splitInLanguage(word, language) {
-  // splits[index] is the shortest list of members that covers word.slice(0, index).
-  const splits = [[]];
+  // splits[index] is the best split of word.slice(0, index).
+  const splits = [{ members: [], linkLength: 0 }];
   for (let start = 0; start < word.length; start += 1) {
     if (!splits[start]) continue;
     for (let end = start + MIN_MEMBER_LENGTH; end <= word.length; end += 1) {
       const member = findMember(word.slice(start, end), language);
       if (!member) continue;
-      const split = [...splits[start], { kind: member.kind, languages: [language] }];
+      const members = [...splits[start].members, { kind: member.kind, languages: [language] }];
       for (const letters of LINKING_LETTERS[language]) {
-        const nextStart = end + letters.length;
-        const isShorter = !splits[nextStart] || split.length < splits[nextStart].length;
-        if (isShorter && word.startsWith(letters, end)) splits[nextStart] = split;
+        if (!word.startsWith(letters, end)) continue;
+        const split = { members, linkLength: splits[start].linkLength + letters.length };
+        const rival = splits[end + letters.length];
+        if (!rival || compareSplits(split, rival) < 0) splits[end + letters.length] = split;
       }
     }
   }
@@ -50,5 +65,5 @@ export function splitCompound(word) {
   return Object.keys(LINKING_LETTERS)
     .map((language) => splitInLanguage(word, language))
     .filter(Boolean)
-    .sort((first, second) => first.length - second.length)[0];
+    .sort(compareSplits)[0]?.members;
 }

@@ -5,10 +5,10 @@ const SUFFIXES = {
   nl: ['s', 'e', 'n', 'en', 'je', 'jes'],
   fr: ['s', 'x', 'e', 'es'],
   de: ['e', 'n', 's', 'en', 'er', 'es', 'em'],
-  tr: 'i u si su ler lar leri lari li lu in un nin nun den dan ten tan inden indan'.split(' '),
+  tr: 'i u si su ler lar leri lari li lu in un nin nun den dan inden indan'.split(' '),
   ar: ['ه', 'ا', 'ي', 'يه', 'ات', 'يات'],
 };
-const ARABIC_PREFIXES = ['', 'ال', 'و', 'وال', 'ب', 'بال', 'لل', 'وب'];
+const ARABIC_PREFIXES = ['', 'ال', 'لل'];
 // A Turkish suffix voices the consonant before it: şarap gives şarabı.
 const TURKISH_VOICELESS_CONSONANTS = { b: 'p', d: 't', g: 'k' };
 const MIN_BASE_LENGTH = 3;

@@ -43,6 +43,7 @@ function buildLexicon(rules) {
   const root = createNode();
   const stems = [];
   const concernWords = new Set();
+  const headingWords = new Set();
   for (const { kind, terms } of rules) {
     for (const [language, languageTerms] of Object.entries(terms)) {
       for (const term of languageTerms.flatMap((listed) => listSpellings(listed, language))) {
@@ -58,14 +59,20 @@ function buildLexicon(rules) {
           });
         }
         if (words.length === 1 && isConcern(meaning) && !/\d/.test(word)) concernWords.add(word);
+        if (words.length === 1 && kind === 'heading') headingWords.add(word);
       }
     }
   }
-  return { terms: root.children, stems, concernWords: [...concernWords] };
+  return {
+    terms: root.children,
+    stems,
+    concernWords: [...concernWords],
+    headingWords: [...headingWords],
+  };
 }
 
 /**
  * `terms` is a trie of words whose nodes hold `{ kind, languages }` meanings. `stems` are the terms
- * marked with an asterisk. `concernWords` are the one-word terms of concern.
+ * marked with an asterisk. `concernWords` and `headingWords` are the one-word terms of those kinds.
  */
 export const LEXICON = buildLexicon(RULES);

@@ -56,6 +56,10 @@ function isNear(word, term) {
   );
 }
 
+export function isNearHeading(word) {
+  return LEXICON.headingWords.some((term) => isNear(word, term));
+}
+
 /** Returns the one-word terms of concern of which `word` could be a misreading. */
 export const findNearConcernWords = memoizeByKey((word) => {
   // OCR reads m as rn, which is two edits.

@@ -4,6 +4,7 @@ import { attachContext } from './attachContext.js';
 import { matchTerms } from './matchTerms.js';
 import { resolveDashes } from './resolveDashes.js';
 import { resolveMarkers } from './resolveMarkers.js';
+import { splitArabicClitics } from './splitArabicClitics.js';
 import { splitEntries } from './splitEntries.js';
 import { cleanLabelText, tokenize } from './tokenize.js';
 
@@ -30,7 +31,8 @@ export function formatEntryName({ namePrefix, spelling, sourceEntries }) {
 /** Returns the label's entries (see splitEntries.js) in label order. */
 export function parseLabel(labelText, { isOcrText }) {
   const text = cleanLabelText(labelText);
-  const parts = matchTerms(resolveDashes(tokenize(text), text), { isOcrText });
+  const tokens = splitArabicClitics(resolveDashes(tokenize(text), text));
+  const parts = matchTerms(tokens, { isOcrText });
   resolveMarkers(parts, text);
   const sentences = splitEntries(parts);
   assignRoles(sentences);

@@ -1,15 +1,14 @@
 // Each function here decides what one kind of noun means among its neighbours. It returns a reason
 // code, NO_FINDING if the other nouns decide, or undefined for the kind's own result.
+import { ALCOHOL_KINDS, SPECIES_KINDS } from './rules/kinds.js';
 
 export const NO_FINDING = null;
 
-const SPECIES = ['livestock', 'laying_bird'];
-const LAND_ANIMALS = ['pig', 'animal_origin', 'dairy_animal', ...SPECIES];
-const SEA_ANIMALS = ['fish', 'seafood'];
-const ALCOHOLS = ['ethanol', 'wine', 'alcoholic_drink'];
-const VINEGARS = ['vinegar', 'wine_vinegar'];
+const LAND_ANIMAL_KINDS = ['pig', 'animal_origin', 'dairy_animal', ...SPECIES_KINDS];
+const SEA_ANIMAL_KINDS = ['fish', 'seafood'];
+const VINEGAR_KINDS = ['vinegar', 'wine_vinegar'];
 // A qualifier next to one of these may belong to it instead: "gelatin vegetable oil".
-const FOODS = ['plant', 'dairy', 'egg', 'bee', 'cheese', 'vinegar'];
+const FOOD_KINDS = ['plant', 'dairy', 'egg', 'bee', 'cheese', 'vinegar'];
 const MAX_HEAD_DISTANCE = 3;
 
 function hasAny({ kinds }, candidates) {
@@ -21,41 +20,47 @@ function isDescribedBy(noun, kinds) {
 }
 
 function isFromSea(noun, entry) {
-  return isDescribedBy(noun, SEA_ANIMALS) && !hasAny(entry, LAND_ANIMALS);
+  return isDescribedBy(noun, SEA_ANIMAL_KINDS) && !hasAny(entry, LAND_ANIMAL_KINDS);
 }
 
 function isCalledHalal(clause) {
-  return clause.kinds.has('halal') && !hasAny(clause, [...FOODS, 'mineral']);
+  return clause.kinds.has('halal') && !hasAny(clause, [...FOOD_KINDS, 'mineral']);
 }
 
 function isCalledNonAnimal(clause) {
-  return hasAny(clause, ['non_animal', 'vegetarian']) && !hasAny(clause, [...FOODS, 'nutrient']);
+  return (
+    hasAny(clause, ['non_animal', 'vegetarian']) && !hasAny(clause, [...FOOD_KINDS, 'nutrient'])
+  );
 }
 
 function refineMeat(clause) {
-  if (clause.kinds.has('vegetarian') && !hasAny(clause, FOODS)) return 'imitation';
+  if (clause.kinds.has('vegetarian')) return 'imitation';
   return isCalledHalal(clause) ? 'halal_claim' : undefined;
 }
 
 function refineSpecies(noun, clause) {
   if (noun.kind === 'laying_bird' && noun.head?.kind === 'egg') return NO_FINDING;
+  // Arabic has one word for beef and cow.
+  const isMilkSource = noun.kind === 'livestock' && noun.languages.includes('ar');
+  if (isMilkSource && ['dairy', 'cheese'].includes(noun.head?.kind)) return NO_FINDING;
   if (['gelatin', 'rennet'].includes(noun.head?.kind)) return NO_FINDING;
   return refineMeat(clause);
 }
 
 function refineGenericMeat(noun, clause, entry) {
-  if (hasAny(clause, ['pig', 'usually_pork']) || isFromSea(noun, entry)) return NO_FINDING;
-  if (entry.firstComponentKinds.some((kind) => LAND_ANIMALS.includes(kind))) return NO_FINDING;
+  if (entry.kinds.has('pig') || clause.kinds.has('usually_pork')) return NO_FINDING;
+  if (isFromSea(noun, entry)) return NO_FINDING;
+  if (entry.firstComponentKinds.some((kind) => LAND_ANIMAL_KINDS.includes(kind))) return NO_FINDING;
   return refineMeat(clause);
 }
 
 function refineUsuallyPork(noun, clause, entry) {
   if (entry.kinds.has('pig') || entry.firstComponentKinds.includes('pig')) return 'pork';
-  if (isDescribedBy(noun, SPECIES)) return NO_FINDING;
-  if (entry.firstComponentKinds.some((kind) => SPECIES.includes(kind))) return NO_FINDING;
+  if (isDescribedBy(noun, SPECIES_KINDS)) return NO_FINDING;
+  if (entry.firstComponentKinds.some((kind) => SPECIES_KINDS.includes(kind))) return NO_FINDING;
   const isImitation =
     noun.head?.kind === 'flavouring' ||
-    isDescribedBy(noun, SEA_ANIMALS) ||
+    isDescribedBy(noun, SEA_ANIMAL_KINDS) ||
     isCalledNonAnimal(clause);
   return isImitation ? 'imitation' : refineMeat(clause);
 }
@@ -65,21 +70,22 @@ function refineAnimalProduct(noun, clause, entry) {
   if (isCalledHalal(clause)) return 'halal_claim';
   const isFromCrop = noun.kind === 'possibly_animal' && noun.dependentKinds.includes('oil_crop');
   const isNonAnimal = isFromCrop || isCalledNonAnimal(clause);
-  return isNonAnimal && !hasAny(entry, LAND_ANIMALS) ? 'non_animal_source' : undefined;
+  return isNonAnimal && !hasAny(entry, LAND_ANIMAL_KINDS) ? 'non_animal_source' : undefined;
 }
 
 /** Also finds the vinegar of "Branntwein- und Weinessig" and "vinaigre de vin et d'alcool". */
 function describesVinegar(noun, clause, entry) {
-  if (noun.isSuspended && VINEGARS.includes(entry.nouns.at(-1).kind)) return true;
+  if (noun.isSuspended && VINEGAR_KINDS.includes(entry.nouns.at(-1).kind)) return true;
   const [first, second] = entry.nouns;
   const isCoordinatedSource = noun.isLinked && noun === clause.nouns[0] && noun === entry.nouns[2];
-  if (isCoordinatedSource && VINEGARS.includes(first.kind) && second.head === first) return true;
+  if (isCoordinatedSource && VINEGAR_KINDS.includes(first.kind) && second.head === first)
+    return true;
 
   let { head } = noun;
   for (let distance = 1; distance < MAX_HEAD_DISTANCE; distance += 1) {
-    if (ALCOHOLS.includes(head?.kind)) head = head.head;
+    if (ALCOHOL_KINDS.includes(head?.kind)) head = head.head;
   }
-  return VINEGARS.includes(head?.kind);
+  return VINEGAR_KINDS.includes(head?.kind);
 }
 
 function refineAlcohol(noun, clause, entry) {
@@ -106,13 +112,19 @@ function refineForm(_noun, _clause, entry) {
 }
 
 function refineNutrient(_noun, clause, entry) {
-  const hasSource = hasAny(clause, [...FOODS, ...SEA_ANIMALS, ...SPECIES, 'oil_crop', 'microbial']);
+  const hasSource = hasAny(clause, [
+    ...FOOD_KINDS,
+    ...SEA_ANIMAL_KINDS,
+    ...SPECIES_KINDS,
+    'oil_crop',
+    'microbial',
+  ]);
   if (hasSource || entry.firstComponentKinds.length > 0) return NO_FINDING;
   return entry.kinds.has('non_animal') ? 'plant' : undefined;
 }
 
 function refineCut(noun, clause, entry) {
-  return hasAny(clause, [...SEA_ANIMALS, ...SPECIES])
+  return hasAny(clause, [...SEA_ANIMAL_KINDS, ...SPECIES_KINDS])
     ? NO_FINDING
     : refineComposite(noun, clause, entry);
 }

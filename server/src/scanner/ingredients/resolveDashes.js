@@ -1,5 +1,6 @@
 import { analyzeWord } from './analyzeWord.js';
 import { hasKind } from './kindQueries.js';
+import { COORDINATOR_KINDS } from './rules/kinds.js';
 
 // Bounds the work for text that consists of fragments.
 const MAX_JOINED_LENGTH = 50;
@@ -34,7 +35,7 @@ function joinSplitWords(tokens) {
 
 function isCoordinator(token) {
   if (token?.type !== 'word') return false;
-  return hasKind(analyzeWord(token.word).members[0], ['conjunction', 'alternative']);
+  return hasKind(analyzeWord(token.word).members[0], COORDINATOR_KINDS);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { hasKind } from './kindQueries.js';
+import { isNearHeading } from './nearMisses.js';
 
 const HEADING_COLON_DISTANCE = 4;
 const MODAL_VERB_DISTANCE = 40;
@@ -34,10 +35,12 @@ function precedesContainsVerb(parts, index) {
 }
 
 function resolveKind(parts, index, text) {
-  const { kind } = parts[index];
+  const { kind, word } = parts[index];
   switch (kind) {
     case 'heading':
       return isHeading(parts, index, text) ? kind : 'modifier';
+    case 'unrecognized':
+      return parts[index + 1]?.kind === 'colon' && isNearHeading(word) ? 'heading' : kind;
     case 'end_of_list':
     case 'serving':
       return mayStartSentence(parts, index, text) ? kind : 'modifier';

@@ -4,14 +4,19 @@ import { CLAUSE_BOUNDARY_KINDS } from './rules/kinds.js';
 // These languages put the main noun first: "vinaigre de vin" against "wine vinegar".
 const HEAD_FIRST_LANGUAGES = ['fr', 'ar'];
 
-function isHeadFirst({ languages }) {
-  return languages.length > 0 && languages.every((code) => HEAD_FIRST_LANGUAGES.includes(code));
+function findHead(nouns, index) {
+  const { isLinked, languages } = nouns[index];
+  const [previous, next] = [nouns[index - 1], nouns[index + 1]];
+  if (isLinked && previous) return previous;
+  const headFirstCount = languages.filter((code) => HEAD_FIRST_LANGUAGES.includes(code)).length;
+  if (headFirstCount === 0) return next;
+  // A word such as "bovine" is both English and French.
+  return headFirstCount === languages.length ? previous : (next ?? previous);
 }
 
 function linkHeads(nouns) {
   nouns.forEach((noun, index) => {
-    const describesPrevious = index > 0 && noun.isLinked;
-    noun.head = nouns[describesPrevious || noun.isHeadFirst ? index - 1 : index + 1] ?? null;
+    noun.head = findHead(nouns, index);
     noun.head?.dependentKinds.push(noun.kind);
   });
 }
@@ -25,7 +30,7 @@ export function splitClauses(parts) {
   const clauses = [{ kinds: new Set(), nouns: [] }];
   let isLinked = false;
   for (const part of parts) {
-    const { kind, isSuspended } = part;
+    const { kind, languages, isSuspended } = part;
     if (CLAUSE_BOUNDARY_KINDS.includes(kind)) {
       clauses.push({ kinds: new Set(), nouns: [] });
       isLinked = false;
@@ -38,8 +43,8 @@ export function splitClauses(parts) {
       kind,
       isLinked,
       isSuspended,
-      isHeadFirst: isHeadFirst(part),
-      head: null,
+      languages,
+      head: undefined,
       dependentKinds: [],
     });
     isLinked = false;

@@ -1,4 +1,4 @@
-import { normalizeText as foldLetters } from '../../../../domain/text.js';
+import { foldLetters } from '../../../../domain/text.js';
 import { memoizeByKey } from './memoizeByKey.js';
 
 const HTML_MARKUP = /<\/?(?:span|b|i|u|strong|em)\b[^<>]{0,80}>|&(?:quot|lt|gt);/gi;
@@ -8,14 +8,18 @@ const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 
 // A comma is decimal after one or two digits, so that "100,120" stays a pair of E-numbers.
 const NUMBER = String.raw`(?:\d{1,2}[.,٫]\d{1,4}|\d{1,6}(?:\.\d{1,4})?)`;
-const UNIT = String.raw`(?:[%٪°]|(?:[mkμ]?g|gr|[mcd]l|kcal|kj|mm|ppm)(?!\p{L}))`;
+const MASS_UNIT = String.raw`(?:[mkμ]?g|gr|[mcd]l)(?!\p{L})`;
+const UNIT = String.raw`(?:[%٪°]|${MASS_UNIT}|(?:kcal|kj|mm|ppm)(?!\p{L}))`;
 const QUANTITY = String.raw`(?:${NUMBER} ?${UNIT}|[%٪] ?${NUMBER})`;
 const ROMAN_SUFFIX = '(?:i{1,3}|iv|vi?)?';
+// OCR reads E as a currency sign, 1 as l or I, 0 as O and 5 as S.
+const E_PREFIX = String.raw`(?:e|ins|[إا]ي|هـ|[€£](?=\d{3}))`;
+const E_DIGITS = String.raw`(?:\d[\dlio]{2}|[lis] ?\d[\dlio])\d?(?!\d)`;
 
 const TOKEN_PATTERNS = {
   quantity: String.raw`[(\[] ?${QUANTITY} ?[)\]]|${QUANTITY}`,
-  // OCR reads 1 as l or I, 0 as O, 5 as S and E as a currency sign.
-  eNumber: String.raw`(?:e|ins|[إا]ي|هـ|[€£](?=\d{3}))[ .\-–]{0,2}(?:\d[\dlio]{2,3}|[lis] ?\d[\dlio]{1,2})(?!\d| ?${UNIT})[a-h]?${ROMAN_SUFFIX}(?!\p{L})`,
+  // "Vitamin E 120 mg" has no E-number.
+  eNumber: String.raw`${E_PREFIX}(?! \d+ ?${MASS_UNIT})[ .\-–]{0,2}${E_DIGITS}(?:[a-h]?${ROMAN_SUFFIX}(?!\p{L}))?`,
   number: String.raw`\d{3,4}[a-f]${ROMAN_SUFFIX}(?!\p{L})|${NUMBER}`,
   word: String.raw`\p{L}[\p{L}\p{M}]*(?:\d\p{L}[\p{L}\p{M}]*)*|[&+/]`,
   open: String.raw`[(\[{]`,
@@ -36,8 +40,13 @@ const TOKEN = new RegExp(
 );
 
 const OCR_DIGITS = { l: '1', i: '1', o: '0', s: '5' };
-const E_NUMBER_DIGITS = /^(?:e|ins|\P{ASCII}+)\W*([\dlis] ?[\dlio]{2}\d?)/u;
+const E_NUMBER_DIGITS = new RegExp(E_DIGITS, 'iu');
 const SYMBOL_WORDS = { '&': 'and', '+': 'and', '/': 'or' };
+// Without their accents these would read as the harmless "pâte" and "rose".
+const ACCENTED_WORDS = [
+  { pattern: /^p[aâ]tés?$/iu, word: 'pâté' },
+  { pattern: /^rosés?$/iu, word: 'rosé' },
+];
 const ABBREVIATIONS = new Set(
   'min mind max ca approx env conc vit var spp ssp sp vol alc st bzw ggf incl no nr'.split(' '),
 );
@@ -50,16 +59,20 @@ export function cleanLabelText(text) {
     .replace(HTML_MARKUP, '')
     .replace(/&amp;/g, '&')
     .replace(ARABIC_DIGITS, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/(?<=\p{Ll})(?=E ?\d{3})/gu, ' ')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
     .trim();
 }
 
-const foldWord = memoizeByKey((spelling) => SYMBOL_WORDS[spelling[0]] ?? foldLetters(spelling));
+const foldWord = memoizeByKey((spelling) => {
+  const accentedWord = ACCENTED_WORDS.find(({ pattern }) => pattern.test(spelling));
+  return accentedWord?.word ?? SYMBOL_WORDS[spelling[0]] ?? foldLetters(spelling);
+});
 
 /** 'E-160a(ii)' and 'El6Oa' both give 'e160': an E-number's letters share its rule. */
 function foldENumber(spelling) {
-  const [, digits] = spelling.toLowerCase().match(E_NUMBER_DIGITS) ?? [spelling, spelling];
+  const digits = spelling.replace(/^ins/i, '').match(E_NUMBER_DIGITS)[0].toLowerCase();
   return `e${digits.replace(' ', '').replace(/[lios]/g, (letter) => OCR_DIGITS[letter])}`;
 }
 

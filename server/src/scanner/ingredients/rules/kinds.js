@@ -52,11 +52,18 @@ export const SUBSTANCE_KINDS = {
   mineral: { reasonCode: 'mineral' },
 };
 
+/** Animals other than pigs whose meat is a concern. */
+export const SPECIES_KINDS = ['livestock', 'laying_bird'];
+
+export const ALCOHOL_KINDS = ['ethanol', 'wine', 'alcoholic_drink'];
+
 /** Kinds that can clear a concern in the same ingredient. */
 export const QUALIFIER_KINDS = ['halal', 'non_animal', 'vegetarian', 'dealcoholized'];
 
+export const COORDINATOR_KINDS = ['conjunction', 'alternative'];
+
 /** Kinds that end one clause of an ingredient and start the next: "salt and pepper". */
-export const CLAUSE_BOUNDARY_KINDS = ['conjunction', 'alternative', 'with', 'contains'];
+export const CLAUSE_BOUNDARY_KINDS = [...COORDINATOR_KINDS, 'with', 'contains'];
 
 export const NEGATION_KINDS = ['negation', 'negation_suffix', 'negation_verb'];
 
@@ -72,6 +79,7 @@ export const KINDS = [
   'modal_verb',
   'end_of_list',
   'statement',
+  'remark',
   'serving',
   'origin',
   'link',
