@@ -9,7 +9,11 @@ CREATE TABLE media (
 CREATE INDEX ON media (user_id);
 
 -- Files are removed only after their row is gone, so that no record points to a missing file.
-CREATE TABLE media_deletions (key uuid PRIMARY KEY);
+CREATE TABLE media_deletions (
+  key uuid PRIMARY KEY,
+  -- Set while an upload writes its files: if it never commits, they are removed after this time.
+  deferred_until timestamptz
+);
 
 CREATE FUNCTION queue_media_deletion() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
