@@ -1,0 +1,122 @@
+import { createTimetableError, locateCell } from '../timetableError.js';
+import { isWeekdayWord, parseDateCell, parseMonthCell } from './dateCells.js';
+import { hasMostly } from './tables.js';
+import { findMonth, hasRoleWord, listWords } from './vocabulary.js';
+
+const YEAR_PATTERN = /^2\d{3}$/;
+
+// A column with full dates is preferred to one without years, and that to one of day numbers.
+const DATE_PREDICATES = [
+  (value) => parseDateCell(value)?.year !== undefined,
+  (value) => parseDateCell(value)?.month !== undefined,
+];
+
+function isWeekdayCell(value) {
+  return !/\d/.test(value) && listWords(value).length > 0 && listWords(value).every(isWeekdayWord);
+}
+
+function hasDateHeading({ heading }) {
+  return hasRoleWord(heading, 'date') || listWords(heading).some(findMonth);
+}
+
+function selectDateColumn(table, candidates) {
+  const headed = candidates.filter(hasDateHeading);
+  const [column, secondColumn] = headed.length > 0 ? headed : candidates;
+  if (!secondColumn) return column;
+  throw createTimetableError(
+    'timetable_duplicate_date_column',
+    'only one column may hold the dates',
+    locateCell(table.header ?? table.timeRows[0], secondColumn.index),
+  );
+}
+
+/** Without headings, '1,31' and '31,Jan,2027' are read as one date that spans its cells. */
+function createJoinedReader(columns) {
+  const parts = columns.filter((column) =>
+    hasMostly(column, (value) => /^\d{1,4}\.?$/.test(value) || parseMonthCell(value)),
+  );
+  if (parts.length < 2) return null;
+  return {
+    index: parts[0].index,
+    readParts: ({ cells }) => parseDateCell(parts.map(({ index }) => cells[index]).join('/')),
+  };
+}
+
+/** A merged month or year cell has its value in the first row only. */
+function createFillDownReader(column) {
+  let lastValue = '';
+  return ({ cells }) => (lastValue = cells[column.index] || lastValue);
+}
+
+/** Reads `dayColumn`, and completes it from the columns headed 'Month' and 'Year'. */
+function createColumnReader(dayColumn, { monthColumn, yearColumn }) {
+  const readMonth = monthColumn && createFillDownReader(monthColumn);
+  const readYear = yearColumn && createFillDownReader(yearColumn);
+
+  function readParts(row) {
+    const parts = parseDateCell(row.cells[dayColumn.index]);
+    if (!parts) return null;
+    // NaN makes the date invalid, where undefined would ask the user.
+    if (readMonth) parts.month ??= parseMonthCell(readMonth(row)) ?? NaN;
+    if (readYear) parts.year ??= YEAR_PATTERN.test(readYear(row)) ? Number(readYear(row)) : NaN;
+    return parts;
+  }
+  return { index: dayColumn.index, readParts };
+}
+
+function findDateReader(table, columns) {
+  const findHeaded = (role) =>
+    columns.find((column) => hasRoleWord(column.heading, role) && !hasDateHeading(column));
+  const partColumns = { monthColumn: findHeaded('month'), yearColumn: findHeaded('year') };
+  const select = (candidates, predicate) =>
+    selectDateColumn(
+      table,
+      candidates.filter((column) => hasMostly(column, predicate)),
+    );
+
+  for (const predicate of DATE_PREDICATES) {
+    const column = select(columns, predicate);
+    if (column) return createColumnReader(column, partColumns);
+  }
+  const joinedReader = table.header ? null : createJoinedReader(columns);
+  if (joinedReader) return joinedReader;
+  const dayCandidates = columns.filter((column) => !Object.values(partColumns).includes(column));
+  const dayColumn = select(dayCandidates, parseDateCell);
+  return dayColumn && createColumnReader(dayColumn, partColumns);
+}
+
+/**
+ * Returns `{ index, readParts }` for the table's dates. `readParts(row)`, called in row order,
+ * gives the row's DateParts or null.
+ */
+export function createDateReader(table, otherColumns) {
+  const columns = otherColumns.filter(
+    ({ heading }) => !hasRoleWord(heading, 'hijri') && !hasRoleWord(heading, 'ramadan'),
+  );
+  const reader = findDateReader(table, columns);
+  if (!reader) {
+    const column = columns.find(hasDateHeading) ?? columns[0];
+    const [firstRow] = table.timeRows;
+    throw column?.values.length > 0
+      ? createInvalidDateError(locateCell(firstRow, column.index))
+      : createTimetableError('timetable_missing_dates', 'the table has no Gregorian dates', {
+          sheet: firstRow.sheet,
+          row: firstRow.number,
+        });
+  }
+
+  const weekdayColumn = columns.find(
+    (column) => hasMostly(column, isWeekdayCell) && !hasMostly(column, parseMonthCell),
+  );
+  function readParts(row) {
+    const parts = reader.readParts(row);
+    const weekdayCell = row.cells[weekdayColumn?.index] ?? '';
+    if (parts && isWeekdayCell(weekdayCell)) parts.weekdayWords.push(...listWords(weekdayCell));
+    return parts;
+  }
+  return { index: reader.index, readParts };
+}
+
+export function createInvalidDateError(cell) {
+  return createTimetableError('timetable_invalid_date', 'must be a Gregorian date', cell);
+}
