@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import App from '../src/App.js';
+import PlaceMap from '../src/platform/PlaceMap.js';
 import { deviceServices } from '../src/platform/services.js';
 import { getDevelopmentApiUrl } from './apiUrl.js';
 import { createFakeCrashReporter } from './standIns/crashReporter.js';
@@ -9,6 +10,8 @@ import { createFakeIdentity } from './standIns/identity.js';
 const services = {
   ...deviceServices,
   apiUrl: getDevelopmentApiUrl(Constants.expoConfig.hostUri.replace(/:\d+$/, '')),
+  // Expo Go has Google Maps only on Android, so each phone uses its default map.
+  PlaceMap: (props) => <PlaceMap {...props} provider={null} />,
   crashReporter: createFakeCrashReporter(),
   identity: createFakeIdentity(),
 };

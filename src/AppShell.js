@@ -8,12 +8,10 @@ import { ThemeContext } from './components/ThemeContext.js';
 import ToastProvider from './components/ToastProvider.js';
 import { useAppTheme } from './hooks/useAppTheme.js';
 import AppNavigation from './navigation/AppNavigation.js';
-import { useHasLocation } from './stores/locationStore.js';
 
 /** The themed root view. Its `direction` style mirrors the layout without a restart. */
 export default function AppShell() {
   const theme = useAppTheme();
-  const hasLocation = useHasLocation();
   return (
     <ThemeContext value={theme}>
       <GestureHandlerRootView
@@ -29,7 +27,7 @@ export default function AppShell() {
           <ToastProvider>
             <DialogProvider>
               <AppNavigation />
-              {hasLocation && <BackgroundTasks />}
+              <BackgroundTasks />
             </DialogProvider>
           </ToastProvider>
         </ErrorBoundary>

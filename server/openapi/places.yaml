@@ -25,6 +25,49 @@ paths:
               schema: { $ref: '#/schemas/PlacePage' }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  /map-places:
+    get:
+      operationId: searchMapPlaces
+      summary: List the active places in a map area
+      security: []
+      parameters:
+        - {
+            name: south,
+            in: query,
+            required: true,
+            schema: { $ref: './common.yaml#/schemas/Latitude' },
+          }
+        - {
+            name: west,
+            in: query,
+            required: true,
+            schema: { $ref: './common.yaml#/schemas/Longitude' },
+          }
+        - {
+            name: north,
+            in: query,
+            required: true,
+            schema: { $ref: './common.yaml#/schemas/Latitude' },
+          }
+        - {
+            name: east,
+            in: query,
+            required: true,
+            schema: { $ref: './common.yaml#/schemas/Longitude' },
+          }
+        - $ref: './common.yaml#/parameters/Query'
+        - $ref: '#/parameters/Category'
+        - $ref: '#/parameters/Language'
+        - $ref: '#/parameters/OpenNow'
+        - $ref: '#/parameters/HoursUnknown'
+      responses:
+        '200':
+          description: The 400 matches nearest the centre of the area.
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/MapPlaces' }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   /places/{id}:
     get:
       operationId: getPlace
@@ -172,6 +215,14 @@ schemas:
       items: { type: array, items: { $ref: '#/schemas/NearbyPlace' } }
       radiusMeters: { type: number }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
+
+  MapPlaces:
+    type: object
+    additionalProperties: false
+    required: [items, isTruncated]
+    properties:
+      items: { type: array, maxItems: 400, items: { $ref: '#/schemas/PlaceSummary' } }
+      isTruncated: { type: boolean, description: Whether the area holds more matches. }
 
   Place:
     allOf:

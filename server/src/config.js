@@ -15,10 +15,25 @@ const smtpUrl = createUrlValidator(['smtp', 'smtps']);
 const postgresUrl = createUrlValidator(['postgres', 'postgresql']);
 const OPTIONAL = { default: undefined };
 
-function throwProblems({ errors }) {
+// Each group is a feature that is off until all of its variables are set.
+const VARIABLE_GROUPS = [
+  ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+  ['AI_BASE_URL', 'AI_MODEL'],
+];
+
+function listGroupProblems(variables) {
+  return VARIABLE_GROUPS.flatMap((names) => {
+    const setName = names.find((name) => variables[name]);
+    const missingNames = setName ? names.filter((name) => !variables[name]) : [];
+    return missingNames.map((name) => `${name} is required when ${setName} is set`);
+  });
+}
+
+function throwProblems({ errors, env }) {
   const problems = Object.entries(errors).map(([name, error]) =>
     error.name === 'EnvMissingError' ? `${name} is required` : `${name}: ${error.message}`,
   );
+  problems.push(...listGroupProblems(env));
   if (problems.length > 0) throw new Error(problems.join('\n'));
 }
 

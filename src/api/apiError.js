@@ -25,3 +25,6 @@ export function toApiError({ code, message, response }) {
     return new ApiError({ code: 'network', message });
   return new ApiError({ code: 'internal_error', message, status: response.status });
 }
+
+/** Stands for a read that was not attempted because the app is offline. */
+export const NETWORK_ERROR = new ApiError({ code: 'network', message: 'The app is offline' });

@@ -13,7 +13,7 @@ import { api } from './client.js';
  */
 
 /** @param {PlaceFilters} filters */
-export function toFilterParameters({ q, categories, language, openNow, hoursUnknown }) {
+function toFilterParameters({ q, categories, language, openNow, hoursUnknown }) {
   return {
     q: q?.trim() || undefined,
     category: categories?.join(',') || undefined,
@@ -27,6 +27,12 @@ export function toFilterParameters({ q, categories, language, openNow, hoursUnkn
 export function fetchNearbyPlaces(origin, filters, { radius, cursor, signal } = {}) {
   const params = { ...roundCoordinates(origin), ...toFilterParameters(filters), radius, cursor };
   return api.get('/places', { params, signal, isAnonymous: true });
+}
+
+/** @returns {Promise<Schemas['MapPlaces']>} */
+export function fetchMapPlaces(bounds, filters, { signal } = {}) {
+  const params = { ...bounds, ...toFilterParameters(filters) };
+  return api.get('/map-places', { params, signal, isAnonymous: true });
 }
 
 /** @returns {Promise<Schemas['Place']>} */

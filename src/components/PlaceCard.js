@@ -18,6 +18,23 @@ import Row from './Row.js';
 import { useTheme } from './ThemeContext.js';
 
 const FEATURE_BADGE_COUNT = 2;
+const SHOWN_FIELDS = [
+  'id',
+  'name',
+  'nameAr',
+  'category',
+  'address',
+  'status',
+  'hours',
+  'languages',
+  'facilities',
+  'jumuahTimes',
+  'certifiedUntil',
+  'confirmationCount',
+  'reviewCount',
+  'averageRating',
+  'distanceMeters',
+];
 
 function listFeatureLabels(place, t) {
   if (place.category === 'mosque')
@@ -81,7 +98,19 @@ function PlaceCard({ place, caption, onPress }) {
   );
 }
 
-export default memo(PlaceCard);
+// Each search returns new objects, so rows are compared by what they show.
+function arePropsEqual(previous, next) {
+  return (
+    previous.caption === next.caption &&
+    previous.onPress === next.onPress &&
+    (previous.place === next.place ||
+      SHOWN_FIELDS.every(
+        (field) => JSON.stringify(previous.place[field]) === JSON.stringify(next.place[field]),
+      ))
+  );
+}
+
+export default memo(PlaceCard, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, padding: SPACING.md },

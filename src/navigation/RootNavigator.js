@@ -5,6 +5,7 @@ import CityPickerScreen from '../screens/onboarding/CityPickerScreen.js';
 import LocationPermissionScreen from '../screens/onboarding/LocationPermissionScreen.js';
 import WelcomeScreen from '../screens/onboarding/WelcomeScreen.js';
 import PlaceDetailScreen from '../screens/place/PlaceDetailScreen.js';
+import SavedCityScreen from '../screens/savedCity/SavedCityScreen.js';
 import { useHasLocation } from '../stores/locationStore.js';
 import { ACCOUNT_SCREENS } from './screenGroups/accountScreens.js';
 import { CONTRIBUTION_SCREENS } from './screenGroups/contributionScreens.js';
@@ -28,6 +29,7 @@ const MAIN_SCREENS = {
   Tabs: TabNavigator,
   CityPicker: CityPickerScreen,
   PlaceDetail: PlaceDetailScreen,
+  SavedCity: SavedCityScreen,
   ...PRAYER_SCREENS,
   ...ACCOUNT_SCREENS,
   ...REVIEW_SCREENS,
@@ -44,7 +46,7 @@ export default function RootNavigator() {
   return (
     <Stack.Navigator
       // Opens a link that arrived during onboarding once its screen exists.
-      routeNamesChangeBehavior="lastUnhandled"
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{
         headerShown: false,
         cardStyle: styles.card,

@@ -1,7 +1,8 @@
 import pg from 'pg';
-import { UnavailableError } from '../errors.js';
+import { UnauthorizedError, UnavailableError } from '../errors.js';
 
 const CONNECTION_TIMEOUT_MILLISECONDS = 3000;
+const FOREIGN_KEY_VIOLATION = '23503';
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), and 40 (deadlock).
 const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
 
@@ -38,6 +39,10 @@ function throwUnavailableError(cause) {
 }
 
 function throwQueryError(error) {
+  // A write whose member deleted the account after the request was authenticated.
+  if (error.code === FOREIGN_KEY_VIOLATION && error.constraint === `${error.table}_user_id_fkey`) {
+    throw new UnauthorizedError('unauthorized', 'The account no longer exists');
+  }
   if (error instanceof pg.DatabaseError && !TRANSIENT_SQL_STATE.test(error.code)) throw error;
   throwUnavailableError(error);
 }

@@ -2,6 +2,10 @@ import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { RateLimitError, UnavailableError } from '../errors.js';
 
+function hashSubject(subject) {
+  return createHash('sha256').update(subject).digest('base64url');
+}
+
 /**
  * Returns a limiter that all server processes share. `consume(subject)` throws a 429 after
  * `limit` calls in `durationSeconds`. Subjects are stored hashed, since they identify people.
@@ -21,7 +25,7 @@ export function createRateLimiter(database, { name, limit, durationSeconds }) {
 
   async function consume(subject) {
     try {
-      await limiter.consume(createHash('sha256').update(subject).digest('base64url'));
+      await limiter.consume(hashSubject(subject));
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) {
         const error = new UnavailableError('service_unavailable', 'The database is unavailable');
@@ -41,4 +45,11 @@ export function createRateLimiter(database, { name, limit, durationSeconds }) {
 export async function deleteExpiredRateLimits({ database }) {
   // rate-limiter-flexible writes `expire` from the system clock.
   await database.queryRows('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+}
+
+/** Removes the counters of `subjects` from every limiter. */
+export function deleteRateLimits(database, subjects) {
+  return database.queryRows(`DELETE FROM rate_limits WHERE split_part(key, ':', -1) = ANY ($1)`, [
+    subjects.map(hashSubject),
+  ]);
 }

@@ -10,13 +10,17 @@ export function createQueryValues() {
 
 /** Returns the SQL conditions for the search filters of openapi/places.yaml. */
 export function buildFilterConditions(filters, { bind, lookUpLocalTime }) {
-  const { category, language, openNow, hoursUnknown, q = '' } = filters;
+  const { category, language, openNow, hoursUnknown, bounds, q = '' } = filters;
   const conditions = [`status = 'active'`];
 
   if (category?.length === 1) conditions.push(`category = ${bind(category[0])}`);
   if (category?.length > 1) conditions.push(`category = ANY (${bind(category)})`);
   if (language) conditions.push(`languages @> ${bind([language])}`);
   if (hoursUnknown) conditions.push('hours IS NULL');
+  if (bounds) {
+    conditions.push(`lat BETWEEN ${bind(bounds.south)} AND ${bind(bounds.north)}`);
+    conditions.push(`lng BETWEEN ${bind(bounds.west)} AND ${bind(bounds.east)}`);
+  }
   if (openNow) {
     const branches = COUNTRY_TIME_ZONES.map(
       (timeZone) =>

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { isModerator } from '../accounts/authorization.js';
+import { searchPlacesInArea } from './areaSearch.js';
 import { searchNearbyPlaces } from './nearbySearch.js';
 import { getPlaceDetails } from './placeDetails.js';
 
@@ -8,6 +9,10 @@ export function createPlaceRouter({ database, clock }) {
 
   router.get('/places', async (request, response) => {
     response.json(await searchNearbyPlaces(database, request.query, clock.now()));
+  });
+
+  router.get('/map-places', async (request, response) => {
+    response.json(await searchPlacesInArea(database, request.query, clock.now()));
   });
 
   router.get('/places/:id', async ({ params, user }, response) => {

@@ -1,5 +1,16 @@
+import { createHash } from 'node:crypto';
 import { Router } from 'express';
+import { buildCitySnapshot } from './citySnapshot.js';
 
-export function createSnapshotRouter() {
-  return Router();
+export function createSnapshotRouter({ database, clock }) {
+  const router = Router();
+
+  router.get('/snapshot', async (request, response) => {
+    const snapshot = await buildCitySnapshot(database, request.query, clock.now());
+    // Weak, so that it survives compression by the proxy. Express answers 304 when it matches.
+    const digest = createHash('sha256').update(JSON.stringify(snapshot)).digest('base64url');
+    response.set('ETag', `W/"${digest}"`).json(snapshot);
+  });
+
+  return router;
 }

@@ -1,0 +1,34 @@
+import { toCartesianPoint } from '../../../domain/distance.js';
+import { WIDE_RADIUS_METERS } from '../../../domain/searchRadius.js';
+import { toSnapshotPlace } from '../../../domain/snapshotPlace.js';
+import { listPlaceDetails } from '../places/placeDetails.js';
+
+export const MAXIMUM_PLACE_COUNT = 3000;
+// The app saves a snapshot as one AsyncStorage entry, which Android limits to 2 MiB.
+export const MAXIMUM_SNAPSHOT_BYTES = 1_900_000;
+
+function findPlacesByPriority(database, center) {
+  return database.queryRows(
+    `SELECT id FROM places
+     WHERE status = 'active' AND position <@ cube_enlarge($1::cube, $2, 3) AND position <-> $1::cube <= $2
+     ORDER BY category <> 'mosque', position <-> $1::cube, id
+     LIMIT ${MAXIMUM_PLACE_COUNT + 1}`,
+    [`(${toCartesianPoint(center)})`, WIDE_RADIUS_METERS],
+  );
+}
+
+/** Returns the body of GET /snapshot: mosques first, then the nearest places, up to both caps. */
+export async function buildCitySnapshot(database, center, now) {
+  const rows = await findPlacesByPriority(database, center);
+  const placeIds = rows.slice(0, MAXIMUM_PLACE_COUNT).map((row) => row.id);
+
+  const items = [];
+  let byteCount = 0;
+  for (const place of await listPlaceDetails(database, placeIds, { now })) {
+    const snapshotPlace = toSnapshotPlace(place);
+    byteCount += Buffer.byteLength(JSON.stringify(snapshotPlace)) + 1;
+    if (byteCount > MAXIMUM_SNAPSHOT_BYTES) break;
+    items.push(snapshotPlace);
+  }
+  return { items, isTruncated: items.length < rows.length };
+}
