@@ -9,11 +9,13 @@ CREATE TABLE reviews (
   owner_reply text CHECK (char_length(owner_reply) BETWEEN 1 AND 1000),
   reply_at timestamptz,
   reply_user_id uuid REFERENCES users ON DELETE SET NULL,
+  edited_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now(),
   UNIQUE (user_id, place_id),
   CHECK ((owner_reply IS NULL) = (reply_at IS NULL))
 );
 CREATE INDEX ON reviews (place_id, created_at DESC, id DESC);
+CREATE INDEX ON reviews (user_id, created_at DESC, id DESC);
 CREATE INDEX ON reviews (reply_user_id) WHERE reply_user_id IS NOT NULL;
 
 CREATE FUNCTION update_place_rating() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -38,6 +40,8 @@ CREATE TABLE photos (
   place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   review_id uuid REFERENCES reviews ON DELETE CASCADE,
+  -- The order within the review.
+  sort_index smallint NOT NULL DEFAULT 0,
   key uuid NOT NULL UNIQUE REFERENCES media ON DELETE CASCADE,
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'visible', 'hidden')),
   hidden_reason text,
@@ -64,6 +68,8 @@ CREATE INDEX ON content_flags (user_id);
 CREATE INDEX ON content_flags (created_at, id) WHERE status = 'open';
 
 CREATE TABLE user_blocks (
+  -- The API names a block by this id, so that it never reveals the blocked member's id.
+  id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   blocked_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL DEFAULT now(),

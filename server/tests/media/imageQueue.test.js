@@ -1,0 +1,37 @@
+import { setImmediate } from 'node:timers/promises';
+import { describe, expect, it } from 'vitest';
+import { createImageQueue, IMAGE_QUEUE_CAPACITY } from '../../src/media/imageQueue.js';
+
+function fillQueue(enqueue) {
+  return Promise.all(Array.from({ length: IMAGE_QUEUE_CAPACITY }, () => enqueue(setImmediate)));
+}
+
+describe('createImageQueue', () => {
+  it('runs one task at a time', async () => {
+    const enqueue = createImageQueue();
+    const events = [];
+    const runTask = async () => {
+      events.push('start');
+      await setImmediate();
+      events.push('end');
+    };
+
+    await Promise.all([enqueue(runTask), enqueue(runTask)]);
+
+    expect(events).toEqual(['start', 'end', 'start', 'end']);
+  });
+
+  it('rejects with a 503 while it is full', async () => {
+    const enqueue = createImageQueue();
+    fillQueue(enqueue);
+
+    await expect(enqueue(() => 1)).rejects.toMatchObject({ status: 503, code: 'uploads_busy' });
+  });
+
+  it('regains its whole capacity after a task has failed', async () => {
+    const enqueue = createImageQueue();
+    await expect(enqueue(() => Promise.reject(new Error('Corrupt')))).rejects.toThrow('Corrupt');
+
+    await expect(fillQueue(enqueue)).resolves.toHaveLength(IMAGE_QUEUE_CAPACITY);
+  });
+});
