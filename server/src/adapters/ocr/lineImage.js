@@ -6,7 +6,8 @@ const TEXT_HEIGHT = 24;
 const CENTER_Y = 36;
 const END_MARGIN_HEIGHTS = 1;
 const INK_THRESHOLD = 170;
-const PADDING = 5;
+const MAX_REACH = 1.2 * TEXT_HEIGHT;
+const PADDING = 4;
 
 function straightenLine(raster, line) {
   const step = line.height / TEXT_HEIGHT;
@@ -55,8 +56,7 @@ const crossesCenter = ({ top, bottom }) =>
 function belongsToLine(box, strip) {
   const isCutAtEnd = box.left === 0 || box.right === strip.width;
   if (isCutAtEnd && box.right - box.left < TEXT_HEIGHT) return false;
-  const isAccentOrDot =
-    box.top > CENTER_Y - 1.2 * TEXT_HEIGHT && box.bottom < CENTER_Y + 1.2 * TEXT_HEIGHT;
+  const isAccentOrDot = box.top > CENTER_Y - MAX_REACH && box.bottom < CENTER_Y + MAX_REACH;
   return crossesCenter(box) || isAccentOrDot;
 }
 
@@ -71,20 +71,18 @@ function findOwnInk(strip) {
     for (const index of pixelIndexes) mask[index] = 1;
     boxes.push(box);
   });
-  const wholeBoxes = boxes.filter(({ top, bottom }) => top > 0 && bottom < height);
-  if (wholeBoxes.length === 0) return { mask, left: 0, right: width, top: 0, bottom: height };
+  // Ink that reaches this far has joined the next row, and does not set the line's height.
+  const tops = boxes.map(({ top }) => top).filter((top) => top > CENTER_Y - MAX_REACH);
+  const bottoms = boxes
+    .map(({ bottom }) => bottom)
+    .filter((bottom) => bottom < CENTER_Y + MAX_REACH);
+  if (boxes.length === 0) return { mask, left: 0, right: width, top: 0, bottom: height };
   return {
     mask,
     left: Math.min(...boxes.map(({ left }) => left)),
     right: Math.max(...boxes.map(({ right }) => right)),
-    top: getQuantile(
-      wholeBoxes.map(({ top }) => top),
-      0.05,
-    ),
-    bottom: getQuantile(
-      wholeBoxes.map(({ bottom }) => bottom),
-      0.95,
-    ),
+    top: Math.min(CENTER_Y - TEXT_HEIGHT / 2, ...tops),
+    bottom: Math.max(CENTER_Y + TEXT_HEIGHT / 2, ...bottoms),
   };
 }
 

@@ -6,7 +6,7 @@ const BOX_TOLERANCE = 6;
 // The Arabic model gives noise and blurred Latin text confidences up to about this value.
 const MIN_ARABIC_CONFIDENCE = 55;
 const MIN_OTHER_SCRIPT_CONFIDENCE = 85;
-const E_NUMBER = /\(?[E£€]-?\d{3,4}[a-f]?\)?/;
+const E_NUMBER = /\([E£€]-?\d{3,4}[a-f]?\)|[E£€]-?\d{3,4}[a-f]?/;
 
 const countCharacters = (words) => sumBy(words, ({ text }) => text.length);
 
@@ -50,21 +50,27 @@ function insertOtherScript(mainWords, otherWords) {
   return alignReadings(mainWords, otherWords).flatMap(([main, other]) => {
     const isClearlyBetter =
       countCharacters(other) >= 4 &&
-      computeConfidence(other) >= Math.max(MIN_OTHER_SCRIPT_CONFIDENCE, computeConfidence(main));
+      computeConfidence(other) > Math.max(MIN_OTHER_SCRIPT_CONFIDENCE, computeConfidence(main));
     return isClearlyBetter ? other : main;
   });
 }
 
 /** The Arabic model has no Latin letters, and confidently reads 'E120' as '5120'. */
 function restoreENumbers(arabicWords, latinWords) {
-  return arabicWords.map((word) => {
-    const center = (word.left + word.right) / 2;
-    const latinWord = latinWords.find(({ left, right }) => left <= center && center <= right);
-    const [eNumber] = latinWord?.text.match(E_NUMBER) ?? [];
-    if (!eNumber || E_NUMBER.test(word.text) || !/\p{N}/u.test(word.text)) return word;
-    const separator = /[.,،ء]/.test(word.text) ? ',' : '';
-    return { ...word, text: eNumber + separator, confidence: latinWord.confidence };
-  });
+  const eNumberWords = latinWords.filter(({ text }) => E_NUMBER.test(text));
+  return eNumberWords.reduce((words, eNumberWord) => {
+    const pieces = words.filter(({ text, left, right }) => {
+      const center = (left + right) / 2;
+      return center >= eNumberWord.left && center <= eNumberWord.right && !/\p{L}{3}/u.test(text);
+    });
+    const { 0: eNumber, index } = eNumberWord.text.match(E_NUMBER);
+    // The comma that follows the number stands at its left, where either model may have read it.
+    const hasComma = index > 0 || pieces.some(({ text }) => /[.,،»ء]/.test(text));
+    const text = hasComma ? `${eNumber},` : eNumber;
+    return [...words.filter((word) => !pieces.includes(word)), { ...eNumberWord, text }].sort(
+      (first, second) => first.left - second.left,
+    );
+  }, arabicWords);
 }
 
 /**
@@ -82,6 +88,6 @@ export function mergeReadings(readings) {
     (isRightToLeft(arabic) &&
       computeConfidence(arabic) > Math.max(minConfidence, computeConfidence(latin)));
   return isArabic
-    ? restoreENumbers(insertOtherScript(arabic, latin), latin)
+    ? insertOtherScript(restoreENumbers(arabic, latin), latin)
     : insertOtherScript(latin, arabic);
 }

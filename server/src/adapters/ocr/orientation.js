@@ -2,7 +2,6 @@ import { rankLanguages } from './languageCues.js';
 import { extractLineImage } from './lineImage.js';
 import { layOutPage, surveyText } from './pageLayout.js';
 import { findMaxBy, sumBy } from './statistics.js';
-import { RENDERINGS } from './tesseractEngine.js';
 import { computeConfidence, joinWords } from './words.js';
 
 const SAMPLE_LINE_COUNT = 4;
@@ -18,7 +17,7 @@ async function readSample(engine, page, language) {
   for (const line of page.lines.slice(0, SAMPLE_LINE_COUNT)) {
     const right = Math.min(line.right, line.left + SAMPLE_LENGTH_HEIGHTS * line.height);
     const image = extractLineImage(page.raster, { ...line, right });
-    words.push(...(await engine.recognizeLine(image, language, RENDERINGS[0])));
+    words.push(...(await engine.recognizeLine(image, language)));
   }
   // Digits and short words, such as '96' and 'no', also read well upside down.
   const longWords = words.filter(({ text }) => /\p{L}{3}/u.test(text));

@@ -4,7 +4,7 @@ import { extractLineImage } from './lineImage.js';
 import { mergeReadings } from './mergeReadings.js';
 import { findUprightPage } from './orientation.js';
 import { areAdjacent } from './readingOrder.js';
-import { RENDERINGS } from './tesseractEngine.js';
+import { ATTEMPTS_PER_LANGUAGE } from './tesseractEngine.js';
 import { getLineLength } from './textLines.js';
 import { computeConfidence, isRightToLeft, joinWords } from './words.js';
 
@@ -48,15 +48,16 @@ function planRetries(lines) {
   let remainingLength = RETRY_PASS_LENGTH;
   return lines
     .map((line) => ({ line, language: chooseRetryLanguage(line, textLines) }))
-    .filter(({ line, language }) => language && countReadings(line, language) < RENDERINGS.length)
+    .filter(
+      ({ line, language }) => language && countReadings(line, language) < ATTEMPTS_PER_LANGUAGE,
+    )
     .sort((first, second) => countCommas(second.line) - countCommas(first.line))
     .filter(({ line }) => (remainingLength -= getLineLength(line)) > 0)
     .sort((first, second) => first.language.localeCompare(second.language));
 }
 
 async function readLine(engine, line, language) {
-  const rendering = RENDERINGS[countReadings(line, language)];
-  const words = await engine.recognizeLine(line.image, language, rendering);
+  const words = await engine.recognizeLine(line.image, language, countReadings(line, language));
   line.readings.push({ language, words });
   line.words = mergeReadings(line.readings);
 }

@@ -8,8 +8,8 @@ import { toPipeline } from './raster.js';
 
 const require = createRequire(import.meta.url);
 
-/** The ways to draw a line, in the order in which they are tried. */
-export const RENDERINGS = [
+// Each attempt at a line in one language draws it differently.
+const LATIN_RENDERINGS = [
   // Most labels are set in a condensed typeface.
   { stretch: 1.2, gamma: 1 },
   // For very narrow letters, and letters that blur has joined.
@@ -17,6 +17,13 @@ export const RENDERINGS = [
   // For wide, thin or faded letters.
   { stretch: 1, gamma: 1.6 },
 ];
+// Widening makes one dot look like two, which is another letter.
+const ARABIC_RENDERINGS = [
+  { stretch: 0.85, gamma: 1 },
+  { stretch: 1.2, gamma: 0.7 },
+  { stretch: 1, gamma: 1.6 },
+];
+export const ATTEMPTS_PER_LANGUAGE = LATIN_RENDERINGS.length;
 
 const PARAMETERS = {
   // Each image is one straightened line of dark text, so Tesseract's own layout analysis is off.
@@ -57,12 +64,13 @@ export async function startTesseract() {
    * Returns `{ text, confidence, left, right }` for each word, from left to right. A change of
    * language takes about as long as reading a line, so callers group their lines by language.
    */
-  async function recognizeLine(raster, language, rendering) {
+  async function recognizeLine(raster, language, attemptIndex = 0) {
     if (language !== activeLanguage) {
       await worker.reinitialize(language);
       await worker.setParameters(PARAMETERS);
       activeLanguage = language;
     }
+    const rendering = (language === 'ara' ? ARABIC_RENDERINGS : LATIN_RENDERINGS)[attemptIndex];
     const image = await renderLine(raster, rendering);
     const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
     return data.blocks

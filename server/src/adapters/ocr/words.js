@@ -3,10 +3,10 @@ import { sumBy } from './statistics.js';
 
 const ARABIC_LETTER = /(?=\p{L})\p{Script=Arabic}/u;
 const LATIN_LETTER = /\p{Script=Latin}/u;
-// The Arabic model reads the Arabic comma as a full stop, a Latin comma or a hamza. A full stop
-// would end the ingredient list early, so all become commas. A hamza ends few real words other
-// than those in alif, waw or ya, and 'جزء' (part).
-const MISREAD_ARABIC_COMMA = /(?:[.,،]|(?<![اوي]|جز)ء)+(?= |$)/g;
+// The Arabic model reads the Arabic comma as a full stop, a Latin comma, a guillemet or a hamza.
+// A full stop would end the ingredient list early, so all become commas. A final hamza is real
+// after an alif and in a few words: 'جزء' (part), 'شيء' (thing) and 'ضوء' (light).
+const MISREAD_ARABIC_COMMA = /(?:[.,،»]|(?<!ا|جز|شي|ضو)ء)+(?= |$)/g;
 const DIRECTION_MARKS = /\p{Cf}/gu;
 
 export function computeConfidence(words) {

@@ -4,6 +4,9 @@ import { UnavailableError, UnprocessableError } from '../../errors.js';
 import { createInvalidImageError } from '../../media/openImage.js';
 
 const WORKER_MODULE = new URL('./workerMain.js', import.meta.url);
+// On a busy core this leaves the server about 90% of the time, and lets a scan still advance.
+const ADDED_NICENESS = 10;
+const MAX_NICENESS = os.constants.priority.PRIORITY_LOW;
 
 export function createTimeoutError() {
   return new UnprocessableError('scan_timeout', 'label recognition did not finish by the deadline');
@@ -23,7 +26,7 @@ export function startWorkerProcess(logger) {
   });
   const { pid } = child;
   // Threads inherit the priority when they are created, so it is set before the worker loads.
-  if (pid) os.setPriority(pid, os.constants.priority.PRIORITY_LOW);
+  if (pid) os.setPriority(pid, Math.min(MAX_NICENESS, os.getPriority() + ADDED_NICENESS));
   logger.info({ workerPid: pid }, 'OCR worker started');
 
   let isRunning = true;
