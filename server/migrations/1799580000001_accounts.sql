@@ -11,6 +11,7 @@ CREATE TABLE users (
   suspension_reason text,
   created_at timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX ON users (created_at) WHERE display_name IS NULL;
 
 CREATE TABLE sessions (
   token_hash bytea PRIMARY KEY,
@@ -19,6 +20,31 @@ CREATE TABLE sessions (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON sessions (user_id);
+
+-- Codes belong to an address, which need not have an account yet.
+CREATE TABLE email_codes (
+  code_hash bytea PRIMARY KEY,
+  email text NOT NULL,
+  purpose text NOT NULL CHECK (purpose IN ('signIn', 'deletion')),
+  locale text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON email_codes (email);
+
+CREATE TABLE identities (
+  provider text NOT NULL CHECK (provider IN ('apple', 'google')),
+  -- The `sub` claim, which stays the same when the address changes.
+  subject text NOT NULL,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Apple's token, kept only to revoke it. It is useless without APPLE_PRIVATE_KEY.
+  refresh_token text,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  PRIMARY KEY (provider, subject)
+);
+CREATE INDEX ON identities (user_id);
+
+-- Tokens of deleted accounts wait here until Apple answers, so an outage never blocks a deletion.
+CREATE TABLE apple_token_revocations (refresh_token text PRIMARY KEY);
 
 CREATE TABLE idempotency_keys (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -14,3 +14,8 @@ export function selectMember({ token, user }) {
 export function useMember() {
   return useSessionStore(selectMember);
 }
+
+/** Stores a fresh copy of the user, unless its session ended while the request was under way. */
+export function refreshUser(user) {
+  useSessionStore.setState((state) => (state.user?.id === user.id ? { user } : state));
+}

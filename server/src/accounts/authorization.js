@@ -2,9 +2,13 @@ import { ForbiddenError } from '../errors.js';
 
 // openapi.yaml decides which operations need a session, so `request.user` is set in all of these.
 
+export function assertNotSuspended(user) {
+  if (user.suspendedAt) throw new ForbiddenError('account_suspended', 'The account is suspended');
+}
+
 /** Returns the signed-in user, who must have finished registering and not be suspended. */
 export function requireActiveMember({ user }) {
-  if (user.suspendedAt) throw new ForbiddenError('account_suspended', 'The account is suspended');
+  assertNotSuspended(user);
   if (!user.displayName) {
     throw new ForbiddenError(
       'registration_incomplete',

@@ -1,1 +1,5 @@
-export const ACCOUNT_SCREENS = {};
+import SignInScreen from '../../screens/account/SignInScreen.js';
+
+export const ACCOUNT_SCREENS = {
+  SignIn: SignInScreen,
+};
