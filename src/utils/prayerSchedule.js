@@ -1,4 +1,4 @@
-import { addDays } from '../../domain/calendarDate.js';
+import { addDays, getWeekdayIndex } from '../../domain/calendarDate.js';
 import { isRamadan } from './hijriDate.js';
 import { computePrayerTimes, PRAYERS } from './prayerTimes.js';
 
@@ -10,6 +10,7 @@ import { computePrayerTimes, PRAYERS } from './prayerTimes.js';
 
 // Yesterday's Isha can be still to come, and the phone's time zone can be a day from solar time.
 const SURROUNDING_DAY_COUNT = 2;
+const FRIDAY_INDEX = 4;
 
 /** @returns {PrayerEvent[]} the five prayers of `dayCount` days from `startDate`, in time order */
 export function listPrayerEvents({ lat, lng }, settings, startDate, dayCount) {
@@ -31,8 +32,17 @@ export function findNextEventIndex(events, now) {
   return events.findIndex((event) => event.time > now);
 }
 
-/** Returns the coming Fajr (the end of suhoor) or Maghrib (iftar) if its day is in Ramadan. */
+export function isFriday(date) {
+  return getWeekdayIndex(date) === FRIDAY_INDEX;
+}
+
+/** Fajr ends suhoor and Maghrib is iftar. */
+export function isFastingPrayer(prayer) {
+  return prayer === 'fajr' || prayer === 'maghrib';
+}
+
+/** Returns the coming Fajr or Maghrib if its day is in Ramadan. */
 export function findFastingEvent(upcomingEvents, hijriCorrection) {
-  const event = upcomingEvents.find(({ prayer }) => prayer === 'fajr' || prayer === 'maghrib');
+  const event = upcomingEvents.find(({ prayer }) => isFastingPrayer(prayer));
   return event && isRamadan(event.date, hijriCorrection) ? event : null;
 }

@@ -7,9 +7,10 @@ import {
   PrayerTimes,
 } from 'adhan';
 import { addDays, isValidDate } from '../../domain/calendarDate.js';
+import { computeDiyanetTimes } from './diyanetTimes.js';
 import { isRamadan } from './hijriDate.js';
 import { toLocalNoon } from './localNoon.js';
-import { computeDeclination } from './solarPosition.js';
+import { computeSolarPosition, limitLatitude } from './solarPosition.js';
 
 export const TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'];
 export const PRAYERS = TIME_NAMES.filter((name) => name !== 'sunrise');
@@ -27,6 +28,8 @@ export const METHODS = [
 export const ASR_SCHOOLS = ['standard', 'hanafi'];
 export const HIGH_LATITUDE_RULES = ['TwilightAngle', 'SeventhOfTheNight', 'MiddleOfTheNight'];
 export const METHODS_WITH_OWN_HIGH_LATITUDE_RULE = ['Diyanet', 'MoonsightingCommittee'];
+export const MAXIMUM_ADJUSTMENT_MINUTES = 30;
+export const MAXIMUM_HIJRI_CORRECTION_DAYS = 2;
 
 export const DEFAULT_PRAYER_SETTINGS = {
   method: 'MuslimWorldLeague',
@@ -42,8 +45,6 @@ export const DEFAULT_PRAYER_SETTINGS = {
 const MILLISECONDS_PER_MINUTE = 60_000;
 const UOIF_ANGLE = 12;
 const UMM_AL_QURA_RAMADAN_ISHA_MINUTES = 120;
-// Up to this sum of latitude and declination, the sun clears the horizon by 2° at noon and midnight.
-const POLAR_LIMIT_DEGREES = 88;
 
 function assertOneOf(name, value, allowedValues) {
   if (!allowedValues.includes(value)) {
@@ -61,17 +62,11 @@ function assertValidOptions({ lat, lng, date, method, asrSchool, highLatitudeRul
   assertOneOf('highLatitudeRule', highLatitudeRule, HIGH_LATITUDE_RULES);
 }
 
-/** In polar day and night, returns the nearest latitude that has a sunrise and a sunset on `date`. */
-function limitLatitude(lat, date) {
-  const limit = POLAR_LIMIT_DEGREES - Math.abs(computeDeclination(Date.parse(date)));
-  return Math.sign(lat) * Math.min(Math.abs(lat), limit);
-}
-
 function createParameters({ date, method, asrSchool, highLatitudeRule, hijriCorrection }) {
   const parameters =
     method === 'UOIF'
       ? new CalculationParameters('Other', UOIF_ANGLE, UOIF_ANGLE)
-      : CalculationMethod[method === 'Diyanet' ? 'Turkey' : method]();
+      : CalculationMethod[method]();
   parameters.madhab = asrSchool === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
   parameters.highLatitudeRule = HighLatitudeRule[highLatitudeRule];
   if (method === 'UmmAlQura' && isRamadan(date, hijriCorrection)) {
@@ -80,16 +75,32 @@ function createParameters({ date, method, asrSchool, highLatitudeRule, hijriCorr
   return parameters;
 }
 
-function computeMethodTimes(options) {
-  const { lng, date } = options;
-  const lat = limitLatitude(options.lat, date);
-  return new PrayerTimes(new Coordinates(lat, lng), toLocalNoon(date), createParameters(options));
+function computeAdhanTimes(options) {
+  const { lat, lng, date } = options;
+  const nearestLat = limitLatitude(lat, computeSolarPosition(date).declination);
+  const times = new PrayerTimes(
+    new Coordinates(nearestLat, lng),
+    toLocalNoon(date),
+    createParameters(options),
+  );
+  if (times.asr > times.dhuhr && times.asr < times.maghrib) return times;
+  // adhan's Asr does not converge when the noon sun barely clears the horizon.
+  return { ...times, asr: new Date((times.dhuhr.getTime() + times.maghrib.getTime()) / 2) };
+}
+
+// adhan rounds the seconds but keeps the milliseconds.
+function roundToMinute(time) {
+  return new Date(Math.round(time / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE);
 }
 
 function computeAdjustedTimes(options) {
-  const times = computeMethodTimes(options);
+  const { method, adjustments } = options;
+  const times = method === 'Diyanet' ? computeDiyanetTimes(options) : computeAdhanTimes(options);
   return Object.fromEntries(
-    TIME_NAMES.map((name) => [name, addMinutes(times[name], options.adjustments[name] ?? 0)]),
+    TIME_NAMES.map((name) => [
+      name,
+      addMinutes(roundToMinute(times[name]), adjustments[name] ?? 0),
+    ]),
   );
 }
 

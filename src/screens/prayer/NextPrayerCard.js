@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getWeekdayIndex } from '../../../domain/calendarDate.js';
 import AppText from '../../components/AppText.js';
 import Column from '../../components/Column.js';
 import HeaderCard from '../../components/HeaderCard.js';
@@ -10,6 +9,7 @@ import { useTheme } from '../../components/ThemeContext.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { openTab } from '../../navigation/navigationRef.js';
 import { isolateLeftToRight, joinDetails } from '../../utils/format.js';
+import { isFriday } from '../../utils/prayerSchedule.js';
 import { PRAYERS } from '../../utils/prayerTimes.js';
 import { RADIUS, SPACING } from '../../utils/theme.js';
 import Countdown from './Countdown.js';
@@ -18,8 +18,6 @@ import PrayerTimeStrip from './PrayerTimeStrip.js';
 import { usePrayerFormat } from './usePrayerFormat.js';
 import { usePrayerSchedule } from './usePrayerSchedule.js';
 
-const FRIDAY_INDEX = 4;
-
 /** The card in Home's header. `nearestMosque` is undefined until the nearby places are known. */
 export default function NextPrayerCard({ nearestMosque }) {
   const { t } = useTranslation();
@@ -27,8 +25,7 @@ export default function NextPrayerCard({ nearestMosque }) {
   const { formatName } = useFormat();
   const { formatTime } = usePrayerFormat();
   const { today, previousEvent, nextEvent, fastingEvent } = usePrayerSchedule();
-  const hasJumuah =
-    getWeekdayIndex(today) === FRIDAY_INDEX && nearestMosque?.jumuahTimes.length > 0;
+  const hasJumuah = isFriday(today) && nearestMosque?.jumuahTimes.length > 0;
   const noteStyle = [styles.note, { borderTopColor: colors.headerControl }];
 
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import { useTheme } from '../../components/ThemeContext.js';
@@ -8,9 +7,8 @@ import { usePrayerFormat } from './usePrayerFormat.js';
 
 /** The times `names` of `date` side by side, for a HeaderCard. */
 export default function PrayerTimeStrip({ date, names, selectedName }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatTime } = usePrayerFormat();
+  const { formatColumnName, formatTime } = usePrayerFormat();
   const times = useDayTimes(date);
   return (
     <View style={styles.strip}>
@@ -29,7 +27,7 @@ export default function PrayerTimeStrip({ date, names, selectedName }) {
             style={[styles.cell, isSelected && { backgroundColor: colors.headerSelection }]}
           >
             <AppText variant="badge" weight="regular" {...textProps}>
-              {t(`prayerName.${name}`)}
+              {formatColumnName(name)}
             </AppText>
             <AppText variant="secondary" weight="bold" {...textProps}>
               {formatTime(times[name])}

@@ -11,9 +11,13 @@ export function usePrayerFormat() {
   const { hijriCorrection } = usePrayerSettings();
   return {
     formatTime: (time) => getLocalTime(time, timeZone).time,
-    formatHijriDate(date) {
+    /** Sunrise has a name too long for a column in some languages. */
+    formatColumnName: (name) =>
+      name === 'sunrise' ? t('prayer.sunriseShort') : t(`prayerName.${name}`),
+    /** `style` is 'date' or 'dayMonth'. */
+    formatHijriDate(date, style = 'date') {
       const { year, month, day } = getHijriDate(date, hijriCorrection);
-      return t('hijri.date', { day, month: t(`hijri.month.${month}`), year });
+      return t(`hijri.${style}`, { day, month: t(`hijri.month.${month}`), year });
     },
   };
 }
