@@ -8,7 +8,15 @@ import {
 
 const SKIPPED_KINDS = ['filler', 'link'];
 const ANIMAL_KINDS = ['pig', 'animal_origin', ...SPECIES_KINDS];
-const GENERIC_KINDS = ['meat', 'gelatin', 'animal_fat', 'nutrient', 'form', 'additive_class'];
+const GENERIC_KINDS = [
+  'meat',
+  'gelatin',
+  'rennet',
+  'animal_fat',
+  'nutrient',
+  'form',
+  'additive_class',
+];
 // These languages join two nouns without a preposition.
 const UNLINKED_LANGUAGES = ['ar', 'tr'];
 // "Not certified halal" must not read as halal, however far the negation reaches.
@@ -17,7 +25,10 @@ const CLAIMED_KINDS = ['halal', 'vegetarian'];
 /** Tests whether two nouns are one name: "pork fat", "viande de porc" or "لحم الخنزير". */
 function continuesName(previous, part, isLinked) {
   if (ANIMAL_KINDS.includes(previous.kind)) return GENERIC_KINDS.includes(part.kind);
-  const isJoined = isLinked || part.languages.some((code) => UNLINKED_LANGUAGES.includes(code));
+  const isJoined =
+    isLinked ||
+    part.kind === 'animal_origin' ||
+    part.languages.some((code) => UNLINKED_LANGUAGES.includes(code));
   return isJoined && GENERIC_KINDS.includes(previous.kind) && ANIMAL_KINDS.includes(part.kind);
 }
 

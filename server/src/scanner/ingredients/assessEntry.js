@@ -16,19 +16,20 @@ function listComponents({ children }) {
 
 function describeEntry(entry, clauses) {
   const components = listComponents(entry);
-  const nouns = clauses.flatMap((clause) => clause.nouns);
+  const nouns = clauses.length === 1 ? clauses[0].nouns : clauses.flatMap(({ nouns }) => nouns);
   return {
     nouns,
     kinds: new Set(entry.parts.map(({ kind }) => kind)),
     hasNamedSubstance: nouns.some(({ kind }) => !GENERIC_KINDS.includes(kind)),
+    isOnlyChild: entry.bracket !== null && entry.parent?.children.length === 1,
     hasComponents: components.length >= MIN_COMPONENT_COUNT,
     firstComponentKinds: [...new Set(components[0]?.parts.map(({ kind }) => kind))],
   };
 }
 
 /**
- * Returns the `{ reasonCode, concernGroups }` of an entry: its gravest finding and the groups of
- * all. Returns null for an entry that names no substance of its own, such as "emulsifier:".
+ * Returns `{ entry, reasonCode, concernGroups }` with the gravest reason and the groups of all
+ * nouns. Returns null for an entry that names no substance of its own, such as "emulsifier:".
  */
 export function assessEntry(entry) {
   const clauses = splitClauses(entry.parts);
@@ -51,6 +52,7 @@ export function assessEntry(entry) {
   );
   const isPorkGelatin = description.kinds.has('pig') && concernGroups.has('gelatin');
   return {
+    entry,
     reasonCode: isPorkGelatin ? 'pork_gelatin' : reasonCode,
     concernGroups: [...concernGroups],
   };

@@ -6,6 +6,8 @@
 import { hasKind, isOkSubstance } from './kindQueries.js';
 import { COORDINATOR_KINDS } from './rules/kinds.js';
 
+const UNREAD_KINDS = ['unrecognized', 'near_miss'];
+const OTHER_TEXT_KINDS = ['quantity', ...UNREAD_KINDS];
 // A statement can name each of the EU's 14 allergens.
 const MAX_ENUMERATION_LENGTH = 16;
 const MAX_CLAIM_LENGTH = 6;
@@ -35,8 +37,9 @@ function findEnumeration(entries, startIndex) {
   );
   const members = [];
   for (const entry of candidates) {
-    const startsComponent = entry.precedesColon || hasKind(entry.parts, ['quantity']);
-    if (entry !== first && startsComponent) break;
+    // OCR loses the period between a statement and the text after it.
+    const isOtherText = entry.precedesColon || hasKind(entry.parts, OTHER_TEXT_KINDS);
+    if (entry !== first && isOtherText) break;
     members.push(entry);
     if (hasKind(entry.parts, COORDINATOR_KINDS)) return { members, isClosed: true };
   }
@@ -51,6 +54,7 @@ function markTrace(entries, index) {
   else if (isClosed) setRole(members, 'mention');
   // Without punctuation around it, a statement covers only what stands before the next comma.
   setRole(members.slice(0, first.precedesColon ? 2 : 1), 'trace');
+  if (hasKind(first.parts, UNREAD_KINDS)) first.role = 'mention';
   if (first.isFirst && !first.bracket) setRole(entries.slice(index + members.length), 'aside');
 }
 

@@ -6,6 +6,8 @@ import { LEXICON } from './lexicon.js';
 import { ALCOHOL_KINDS, QUALIFIER_KINDS, SPECIES_KINDS } from './rules/kinds.js';
 
 const LINK = { kind: 'link', languages: [] };
+// Only these are cleared by a "vegetable" that stands in another entry.
+const OFTEN_NON_ANIMAL_KINDS = ['possibly_animal', 'rennet'];
 const ANIMAL_SOURCE_KINDS = ['pig', 'animal_origin', 'fish', ...SPECIES_KINDS];
 const SOURCE_KINDS_BY_KIND = {
   gelatin: ANIMAL_SOURCE_KINDS,
@@ -84,7 +86,10 @@ function absorbEntry(entry, source) {
 
 function isQualifierOfPrevious(entry, previous) {
   if (!previous?.parent || entry.children.length > 0 || !isQualifierOnly(entry)) return false;
-  return previous.bracket === entry.bracket && previous.parts.some(isSubstance);
+  const isApplicable = hasKind(entry.parts, ['halal'])
+    ? previous.parts.some(isSubstance)
+    : hasKind(previous.parts, OFTEN_NON_ANIMAL_KINDS);
+  return isApplicable && previous.bracket === entry.bracket;
 }
 
 /** Returns one qualifier of each kind, which bounds what an entry can pass on to many others. */
@@ -96,7 +101,9 @@ function inheritClassQualifiers({ parts, children }) {
   const substances = parts.filter(isSubstance);
   if (substances.length === 0 || substances.some(({ kind }) => kind !== 'additive_class')) return;
   const qualifiers = listQualifiers(parts);
-  for (const child of children) appendSources(child, qualifiers);
+  for (const child of children) {
+    if (hasKind(child.parts, OFTEN_NON_ANIMAL_KINDS)) appendSources(child, qualifiers);
+  }
 }
 
 function applyFootnotes(entries, text) {

@@ -11,7 +11,6 @@ const MIN_ASIDE_NEAR_MISS_LENGTH = 6;
 // The list decides what a product named "Chicken sausage" is made of.
 const NAME_REASON_CODES = ['usually_pork', 'meat'];
 const MEAT_REASON_CODES = ['meat', 'halal_claim'];
-const MENTION = { reasonCode: 'mentioned', concernGroups: [] };
 
 function isConcernFinding({ reasonCode }) {
   return getVerdict(reasonCode) === 'concern';
@@ -39,6 +38,7 @@ function removeContradictedParents(findings) {
 /** Keeps every finding in the list, and from other text each concern that the list lacks. */
 function selectItemFindings(findings) {
   const listFindings = findings.filter(({ entry }) => entry.role === 'list');
+  if (listFindings.length === findings.length) return findings;
   const listReasonCodes = new Set(listFindings.map(({ reasonCode }) => reasonCode));
   const listGroups = new Set(listFindings.flatMap(({ concernGroups }) => concernGroups));
   const listNamesMeat = MEAT_REASON_CODES.some((reasonCode) => listReasonCodes.has(reasonCode));
@@ -57,8 +57,21 @@ function selectItemFindings(findings) {
     if (isReported || isListedPork) return [];
     const isProductName =
       entry.isBeforeList && listNamesMeat && NAME_REASON_CODES.includes(reasonCode);
-    return entry.role === 'mention' || isProductName ? { entry, ...MENTION } : finding;
+    return entry.role === 'mention' || isProductName
+      ? { entry, reasonCode: 'mentioned', concernGroups: [] }
+      : finding;
   });
+}
+
+function formatItem({ entry, reasonCode, concernGroups }, language) {
+  return {
+    ingredient: formatEntryName(entry),
+    verdict: getVerdict(reasonCode),
+    reasonCode,
+    reason: getReasonText(reasonCode, language),
+    concernGroups,
+    isRuleMatch: reasonCode !== 'not_recognized',
+  };
 }
 
 /**
@@ -78,24 +91,15 @@ export function classifyIngredients(text, { language = 'en', isOcrText = false }
     );
   }
   const { entries, hasListHeading } = parseLabel(text, { isOcrText });
-  const findings = entries.flatMap((entry) => {
-    const assessment = assessEntry(entry);
-    return assessment ? { entry, ...assessment } : [];
-  });
-  const describeFinding = ({ entry, reasonCode, concernGroups }) => ({
-    ingredient: formatEntryName(entry),
-    reasonCode,
-    reason: getReasonText(reasonCode, language),
-    concernGroups: [...concernGroups],
-  });
-
-  const items = selectItemFindings(removeContradictedParents(findings)).map((finding) => ({
-    ...describeFinding(finding),
-    verdict: getVerdict(finding.reasonCode),
-    isRuleMatch: finding.reasonCode !== 'not_recognized',
-  }));
+  const findings = entries.map(assessEntry).filter(Boolean);
+  const items = selectItemFindings(removeContradictedParents(findings)).map((finding) =>
+    formatItem(finding, language),
+  );
   const notes = findings
     .filter((finding) => finding.entry.role === 'trace' && isConcernFinding(finding))
-    .map(describeFinding);
+    .map((finding) => {
+      const { verdict, isRuleMatch, ...note } = formatItem(finding, language);
+      return note;
+    });
   return { items, notes, hasListHeading };
 }

@@ -1,10 +1,9 @@
 import { analyzeWord } from './analyzeWord.js';
-import { isConcern, isOkSubstance } from './kindQueries.js';
+import { isOkSubstance } from './kindQueries.js';
 import { LEXICON } from './lexicon.js';
-import { findNearConcernWords } from './nearMisses.js';
+import { findNearConcernWords, isLookalikeOfConcern } from './nearMisses.js';
 
 const MIN_NEAR_MISS_LENGTH = { ocr: 3, typed: 6 };
-const MIN_KNOWN_NEAR_MISS_LENGTH = 4;
 // A word's neighbours say more about its language than the rest of a multilingual label.
 const NEIGHBOUR_WEIGHT = 10_000;
 
@@ -65,32 +64,19 @@ function chooseMeanings(parts) {
     addVotes(votes, parts[index - 1], NEIGHBOUR_WEIGHT);
     addVotes(votes, parts[index + 1], NEIGHBOUR_WEIGHT);
     const getScore = ({ languages }) => Math.max(...languages.map((code) => votes[code] ?? 0));
-    const { kind, languages } = part.meanings.reduce((best, meaning) =>
-      getScore(meaning) > getScore(best) ? meaning : best,
-    );
+    const bestScore = Math.max(...part.meanings.map(getScore));
+    // A tie goes to the graver meaning, unless nothing on the label is in either language.
+    const { kind, languages } =
+      bestScore > 0
+        ? part.meanings.find((meaning) => getScore(meaning) === bestScore)
+        : part.meanings.at(-1);
     Object.assign(part, { kind, languages });
   });
 }
 
-/** A known word is suspect only if one letter separates it from a term of its own language. */
-function isKnownNearMiss({ word, languages }) {
-  if (word.length < MIN_KNOWN_NEAR_MISS_LENGTH) return false;
-  return findNearConcernWords(word).some(
-    (term) =>
-      term.length === word.length &&
-      [...term].filter((letter, index) => letter !== word[index]).length === 1 &&
-      LEXICON.terms
-        .get(term)
-        .meanings.some(
-          (meaning) =>
-            isConcern(meaning) && meaning.languages.some((code) => languages.includes(code)),
-        ),
-  );
-}
-
 function isNearMiss(part, isOcrText) {
   if (part.kind !== 'unrecognized')
-    return isOcrText && isOkSubstance(part) && isKnownNearMiss(part);
+    return isOcrText && isOkSubstance(part) && isLookalikeOfConcern(part);
   const minLength = MIN_NEAR_MISS_LENGTH[isOcrText ? 'ocr' : 'typed'];
   if (part.word.length < minLength || analyzeWord(part.word).match === 'stem') return false;
   return findNearConcernWords(part.word).length > 0;

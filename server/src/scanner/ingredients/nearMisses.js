@@ -6,6 +6,9 @@ import { memoizeByKey } from './memoizeByKey.js';
 const MIN_APPROXIMATE_STEM_LENGTH = 7;
 const APPROXIMATE_KINDS = ['pig', 'usually_pork', 'gelatin', 'ethanol', 'carmine'];
 const MIN_TWO_EDIT_LENGTH = 8;
+const MIN_LOOKALIKE_LENGTH = 4;
+// Letters that OCR confuses with one another.
+const LOOKALIKE_LETTERS = 'ilj tfr ceo ao bh nmu vyw بتثني جحخ دذ رز سش فق عغ'.split(' ');
 
 const APPROXIMATE_STEMS = new Set(
   LEXICON.stems.filter(
@@ -13,6 +16,23 @@ const APPROXIMATE_STEMS = new Set(
       word.length >= MIN_APPROXIMATE_STEM_LENGTH && APPROXIMATE_KINDS.includes(meaning.kind),
   ),
 );
+
+function computeLetterMask(word) {
+  let mask = 0;
+  for (let index = 0; index < word.length; index += 1) mask |= 1 << (word.charCodeAt(index) % 32);
+  return mask;
+}
+
+/** Rules out most terms cheaply: two edits can bring in at most two letters that a word lacks. */
+function hasFewNewLetters(termMask, letterMask) {
+  const clearLowestBit = (mask) => mask & (mask - 1);
+  return clearLowestBit(clearLowestBit(termMask & ~letterMask)) === 0;
+}
+
+const CONCERN_WORDS = LEXICON.concernWords.map((term) => ({
+  term,
+  termMask: computeLetterMask(term),
+}));
 
 /** Tests the Levenshtein distance from `term` to `word`, or to any substring of `word`. */
 function isWithinDistance(term, word, maxDistance, { isSubstring = false } = {}) {
@@ -63,6 +83,28 @@ export function isNearHeading(word) {
 /** Returns the one-word terms of concern of which `word` could be a misreading. */
 export const findNearConcernWords = memoizeByKey((word) => {
   // OCR reads m as rn, which is two edits.
-  const spellings = [...new Set([word, word.replaceAll('rn', 'm')])];
-  return LEXICON.concernWords.filter((term) => spellings.some((text) => isNear(text, term)));
+  const corrected = word.replaceAll('rn', 'm');
+  const letterMask = computeLetterMask(word + corrected);
+  return CONCERN_WORDS.filter(
+    ({ term, termMask }) =>
+      hasFewNewLetters(termMask, letterMask) &&
+      (isNear(word, term) || (corrected !== word && isNear(corrected, term))),
+  ).map(({ term }) => term);
 });
+
+function differsByLookalikeLetter(word, term) {
+  if (word.length !== term.length) return false;
+  const indexes = [...word].flatMap((letter, index) => (letter === term[index] ? [] : index));
+  const isLookalike = (letters) =>
+    letters.includes(word[indexes[0]]) && letters.includes(term[indexes[0]]);
+  return indexes.length === 1 && LOOKALIKE_LETTERS.some(isLookalike);
+}
+
+/** Tests whether a harmless word could be a misread concern of its language: "beet" for "beef". */
+export function isLookalikeOfConcern({ word, languages }) {
+  if (word.length < MIN_LOOKALIKE_LENGTH) return false;
+  return findNearConcernWords(word)
+    .filter((term) => differsByLookalikeLetter(word, term))
+    .flatMap((term) => LEXICON.terms.get(term).meanings.filter(isConcern))
+    .some((meaning) => meaning.languages.some((language) => languages.includes(language)));
+}

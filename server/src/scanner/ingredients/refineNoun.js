@@ -101,12 +101,18 @@ function refineComposite(_noun, _clause, entry) {
   return entry.hasComponents ? NO_FINDING : undefined;
 }
 
+function refineCheese(noun, clause, entry) {
+  return clause.kinds.has('vegetarian') ? 'dairy' : refineComposite(noun, clause, entry);
+}
+
 function refineUnspecified(noun, clause, entry) {
   return isCalledNonAnimal(clause) ? 'non_animal_source' : refineComposite(noun, clause, entry);
 }
 
 /** "Powder" and "emulsifier" add nothing to a named substance. */
-function refineForm(_noun, _clause, entry) {
+function refineForm(noun, _clause, entry) {
+  // American labels put the class after the additive: "soy lecithin (an emulsifier)".
+  if (noun.kind === 'additive_class' && entry.isOnlyChild) return NO_FINDING;
   if (entry.hasNamedSubstance || entry.firstComponentKinds.length > 0) return NO_FINDING;
   return entry.kinds.has('non_animal') ? 'plant' : undefined;
 }
@@ -148,7 +154,7 @@ const REFINERS = {
   wine: refineAlcohol,
   alcoholic_drink: refineAlcohol,
   preparation: refineComposite,
-  cheese: refineComposite,
+  cheese: refineCheese,
   unspecified: refineUnspecified,
   form: refineForm,
   additive_class: refineForm,

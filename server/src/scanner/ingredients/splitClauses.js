@@ -4,14 +4,18 @@ import { CLAUSE_BOUNDARY_KINDS } from './rules/kinds.js';
 // These languages put the main noun first: "vinaigre de vin" against "wine vinegar".
 const HEAD_FIRST_LANGUAGES = ['fr', 'ar'];
 
+function isHeadFirstLanguage(language) {
+  return HEAD_FIRST_LANGUAGES.includes(language);
+}
+
 function findHead(nouns, index) {
   const { isLinked, languages } = nouns[index];
   const [previous, next] = [nouns[index - 1], nouns[index + 1]];
   if (isLinked && previous) return previous;
-  const headFirstCount = languages.filter((code) => HEAD_FIRST_LANGUAGES.includes(code)).length;
-  if (headFirstCount === 0) return next;
-  // A word such as "bovine" is both English and French.
-  return headFirstCount === languages.length ? previous : (next ?? previous);
+  if (!languages.some(isHeadFirstLanguage)) return next;
+  // "Bovine" is both English and French, so the next noun's language decides.
+  const canPrecedeHead = !languages.every(isHeadFirstLanguage);
+  return canPrecedeHead && next && !next.languages.every(isHeadFirstLanguage) ? next : previous;
 }
 
 function linkHeads(nouns) {

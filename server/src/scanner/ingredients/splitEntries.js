@@ -29,7 +29,7 @@ function splitSentences(parts) {
 function splitSentenceEntries(parts) {
   const entries = [];
   // One level for the sentence and one for each open bracket.
-  const levels = [{ parent: null, bracket: null, lastEntry: null }];
+  const levels = [{ parent: null, bracket: null, lastEntry: null, isEmpty: true }];
   let current = null;
   let colonParent = null;
 
@@ -40,7 +40,7 @@ function splitSentenceEntries(parts) {
       parent: colonParent ?? level.parent,
       children: [],
       bracket: level.bracket,
-      isFirst: level.lastEntry === null,
+      isFirst: level.isEmpty,
       followsColon: colonParent !== null,
       precedesColon: false,
       role: 'list',
@@ -50,6 +50,7 @@ function splitSentenceEntries(parts) {
     current.parent?.children.push(current);
     entries.push(current);
     level.lastEntry = current;
+    level.isEmpty = false;
     colonParent = null;
   }
 
@@ -57,11 +58,13 @@ function splitSentenceEntries(parts) {
     const { lastEntry, bracket } = levels.at(-1);
     if (part.kind === 'open') {
       const parent = colonParent ?? lastEntry;
-      levels.push({ parent, bracket: { endIndex: null }, lastEntry: null });
+      levels.push({ parent, bracket: { endIndex: null }, lastEntry: null, isEmpty: true });
+      current = colonParent = null;
+    } else if (part.kind === 'close' && bracket) {
+      levels.pop().bracket.endIndex = entries.length;
       current = colonParent = null;
     } else if (part.kind === 'close' || part.kind === 'separator') {
-      if (part.kind === 'close' && bracket) levels.pop().bracket.endIndex = entries.length;
-      current = colonParent = null;
+      levels.at(-1).lastEntry = current = colonParent = null;
     } else if (part.kind === 'colon') {
       // A label does not mark where the items of a colon end, so only the first is its child.
       if (lastEntry) lastEntry.precedesColon = true;
