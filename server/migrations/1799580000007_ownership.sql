@@ -13,6 +13,10 @@ CREATE TABLE claims (
 CREATE UNIQUE INDEX claims_one_pending_per_place ON claims (place_id) WHERE status = 'pending';
 CREATE INDEX ON claims (user_id, created_at DESC, id DESC);
 CREATE INDEX ON claims (created_at, id) WHERE status = 'pending';
+CREATE INDEX ON claims (decided_at) WHERE proof_key IS NOT NULL;
+
+CREATE INDEX reviews_unanswered_index ON reviews (place_id, created_at DESC, id DESC)
+  INCLUDE (user_id) WHERE status = 'visible' AND owner_reply IS NULL;
 
 CREATE TABLE certificates (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
