@@ -31,13 +31,13 @@ export function revokeSession(token) {
 }
 
 /** @returns {Promise<Schemas['User']>} */
-export function fetchCurrentUser() {
-  return api.get('/me');
+export function fetchCurrentUser({ signal } = {}) {
+  return api.get('/me', { signal });
 }
 
 /** @returns {Promise<Schemas['User']>} */
-export function updateCurrentUser(changes) {
-  return api.patch('/me', changes);
+export function updateCurrentUser(changes, { signal } = {}) {
+  return api.patch('/me', changes, { signal });
 }
 
 export function deleteCurrentUser() {

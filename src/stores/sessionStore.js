@@ -19,3 +19,7 @@ export function useMember() {
 export function refreshUser(user) {
   useSessionStore.setState((state) => (state.user?.id === user.id ? { user } : state));
 }
+
+export function useHasSessionExpired() {
+  return useSessionStore(({ token, user }) => !token && Boolean(user?.displayName));
+}

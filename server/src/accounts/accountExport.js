@@ -17,7 +17,10 @@ const DECISION_COLUMNS = 'status, decision_reason, decided_at, created_at';
 const SECTION_QUERIES = {
   sessions: selectOwn('sessions', 'created_at, expires_at'),
   identities: selectOwn('identities', 'provider, subject, created_at'),
-  reviews: selectWithPlace('reviews', 'id, rating, text, status, hidden_reason, created_at'),
+  reviews: selectWithPlace(
+    'reviews',
+    'id, rating, text, status, hidden_reason, created_at, edited_at',
+  ),
   ownerReplies: selectWithPlace(
     'reviews',
     'id AS review_id, owner_reply, reply_at',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { parseEmail } from '../../../domain/account.js';
 import Button from '../../components/Button.js';
 import ErrorBanner from '../../components/ErrorBanner.js';
-import { useSessionStore } from '../../stores/sessionStore.js';
+import { useHasSessionExpired } from '../../stores/sessionStore.js';
 import EmailField from './EmailField.js';
 import PrivacyPromises from './PrivacyPromises.js';
 import ProviderButtons from './ProviderButtons.js';
@@ -12,7 +12,7 @@ import SignInFrame from './SignInFrame.js';
 export default function EmailStep({ signIn }) {
   const { t } = useTranslation();
   const { linkRequest, providerSignIn } = signIn;
-  const hasExpired = useSessionStore((state) => !state.token && Boolean(state.user?.displayName));
+  const hasExpired = useHasSessionExpired();
   const { control, handleSubmit } = useForm({ defaultValues: { email: signIn.email } });
   const sendLink = handleSubmit(({ email }) => linkRequest.submit(parseEmail(email)));
   const enterCode = handleSubmit(({ email }) => signIn.showCodeStep(parseEmail(email)));

@@ -6,7 +6,7 @@ import { useOpenPage } from './useOpenPage.js';
 /** Links to the privacy notice and the terms. Children are further rows. */
 export default function LegalLinks({ children }) {
   const { t } = useTranslation();
-  const { openPage } = useOpenPage();
+  const openPage = useOpenPage();
   return (
     <ListCard>
       <LinkRow

@@ -1,17 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { getServerUrl } from '../../api/client.js';
-import { useToast } from '../../components/ToastProvider.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 
-/** `openPage(path)` opens one of the server's web pages in the app's language. */
+/** Returns `openPage(path)`, which opens one of the server's web pages in the app's language. */
 export function useOpenPage() {
-  const { t, i18n } = useTranslation();
-  const { system } = useServices();
-  const showToast = useToast();
-
-  async function openUrl(url) {
-    if (!(await system.openUrl(url))) showToast(t('about.noBrowser'), { isError: true });
-  }
-
-  return { openUrl, openPage: (path) => openUrl(getServerUrl(`${path}?lang=${i18n.language}`)) };
+  const { i18n } = useTranslation();
+  const openUrl = useOpenUrl();
+  return (path) => openUrl(getServerUrl(`${path}?lang=${i18n.language}`));
 }
