@@ -75,3 +75,7 @@ export function parseMonthCell(text = '') {
   const words = listWords(text);
   return words.length === 1 && !/\d/.test(text) ? findMonth(words[0]) : undefined;
 }
+
+export function parseYearCell(text) {
+  return /^2\d{3}$/.test(text) ? Number(text) : undefined;
+}

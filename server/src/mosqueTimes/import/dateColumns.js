@@ -1,9 +1,7 @@
 import { createTimetableError, locateCell } from '../timetableError.js';
-import { isWeekdayWord, parseDateCell, parseMonthCell } from './dateCells.js';
+import { isWeekdayWord, parseDateCell, parseMonthCell, parseYearCell } from './dateCells.js';
 import { hasMostly } from './tables.js';
 import { findMonth, hasRoleWord, listWords } from './vocabulary.js';
-
-const YEAR_PATTERN = /^2\d{3}$/;
 
 // A column with full dates is preferred to one without years, and that to one of day numbers.
 const DATE_PREDICATES = [
@@ -43,22 +41,25 @@ function createJoinedReader(columns) {
 }
 
 /** A merged month or year cell has its value in the first row only. */
-function createFillDownReader(column) {
-  let lastValue = '';
-  return ({ cells }) => (lastValue = cells[column.index] || lastValue);
+function createFillDownReader({ index }, parseCell) {
+  let lastValue;
+  return (row) => {
+    if (row.cells[index]) lastValue = parseCell(row.cells[index]);
+    if (!lastValue) throw createInvalidDateError(locateCell(row, index));
+    return lastValue;
+  };
 }
 
 /** Reads `dayColumn`, and completes it from the columns headed 'Month' and 'Year'. */
 function createColumnReader(dayColumn, { monthColumn, yearColumn }) {
-  const readMonth = monthColumn && createFillDownReader(monthColumn);
-  const readYear = yearColumn && createFillDownReader(yearColumn);
+  const readMonth = monthColumn && createFillDownReader(monthColumn, parseMonthCell);
+  const readYear = yearColumn && createFillDownReader(yearColumn, parseYearCell);
 
   function readParts(row) {
     const parts = parseDateCell(row.cells[dayColumn.index]);
     if (!parts) return null;
-    // NaN makes the date invalid, where undefined would ask the user.
-    if (readMonth) parts.month ??= parseMonthCell(readMonth(row)) ?? NaN;
-    if (readYear) parts.year ??= YEAR_PATTERN.test(readYear(row)) ? Number(readYear(row)) : NaN;
+    parts.month ??= readMonth?.(row);
+    parts.year ??= readYear?.(row);
     return parts;
   }
   return { index: dayColumn.index, readParts };

@@ -27,7 +27,7 @@ function cleanText(text) {
 
 /** Everything before the first time or prayer name is one cell, as a date may hold spaces. */
 function splitAtSpaces(line) {
-  const words = cleanText(line).split(CELL_SPACE);
+  const words = cleanText(line.replace(/[",;]/g, ' ')).split(CELL_SPACE);
   // 'Cuma' is also the weekday in a date.
   const isHeading = (word) => (findPrayer(word)?.prayer ?? 'jumuah') !== 'jumuah';
   const index = words.findIndex((word) => isTimeCell(word) || isHeading(word));

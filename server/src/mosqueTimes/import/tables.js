@@ -1,3 +1,4 @@
+import { LIMITS } from '../../../../domain/limits.js';
 import { isEmptyCell, isTimeCell } from './timeCells.js';
 import { findPrayer, hasRoleWord } from './vocabulary.js';
 
@@ -24,7 +25,9 @@ function isHeaderRow({ cells }) {
 }
 
 function isTimeRow({ cells }) {
-  return cells.filter(isTimeCell).length >= MINIMUM_TIME_COUNT;
+  // A line with another delimiter holds its times in one cell. A note may list three Jumu'ah times.
+  const hasJoinedTimes = cells.join(' ').match(/\d:\d\d(?!:)/g)?.length > LIMITS.jumuahTimeCount;
+  return hasJoinedTimes || cells.filter(isTimeCell).length >= MINIMUM_TIME_COUNT;
 }
 
 /** A second row of headings, such as 'Begins' and 'Iqama' under each prayer. */

@@ -9,7 +9,8 @@ import { isTimeCell, parseTimeCell, resolveTwelveHourTime } from './timeCells.js
 import { findPrayer, hasRoleWord } from './vocabulary.js';
 
 const ALL_TIME_NAMES = TIME_NAMES_BY_KIND.start;
-const HEADERLESS_LAYOUTS = [ALL_TIME_NAMES, IQAMA_PRAYERS, ALL_TIME_NAMES.slice(0, -1)];
+const HEADERLESS_LAYOUTS = [ALL_TIME_NAMES, IQAMA_PRAYERS];
+const NAMES_WITHOUT_ISHA = ALL_TIME_NAMES.slice(0, -1);
 
 function holdsTimes(column) {
   // 01.02 under 'Date' is a date.
@@ -25,7 +26,10 @@ function suitsPrayer(column, prayer) {
 
 function assignByOrder({ columns, timeRows }) {
   const timeColumns = columns.filter(holdsTimes);
-  const layout = HEADERLESS_LAYOUTS.find(
+  // Whatever follows Maghrib may be an Isha that could not be read.
+  const isLastColumn = columns.findLast(({ values }) => values.length > 0) === timeColumns.at(-1);
+  const layouts = isLastColumn ? [...HEADERLESS_LAYOUTS, NAMES_WITHOUT_ISHA] : HEADERLESS_LAYOUTS;
+  const layout = layouts.find(
     (prayers) =>
       prayers.length === timeColumns.length &&
       prayers.every((prayer, index) => suitsPrayer(timeColumns[index], prayer)),

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Column from '../../components/Column.js';
+import IconButton from '../../components/IconButton.js';
+import Row from '../../components/Row.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { addMonths } from './calendarMonth.js';
+
+/** `firstMonth` and `lastMonth` are optional bounds. */
+export default function MonthSwitcher({ month, firstMonth, lastMonth, isOnHeader, onChange }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const variant = isOnHeader ? 'header' : 'tinted';
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-left"
+        variant={variant}
+        label={t('mosqueTimes.month.previous')}
+        isDisabled={month === firstMonth}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <Column isFlexible>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="section"
+          color={isOnHeader ? 'onHeader' : 'text'}
+          isCentered
+        >
+          {formatDate(`${month}-01`, 'monthYear')}
+        </AppText>
+      </Column>
+      <IconButton
+        icon="chevron-right"
+        variant={variant}
+        label={t('mosqueTimes.month.next')}
+        isDisabled={month === lastMonth}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
+    </Row>
+  );
+}
