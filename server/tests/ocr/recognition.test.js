@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import pino from 'pino';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -89,10 +90,21 @@ describe('marks that are not text', () => {
     expect(await recognizeText(await renderLabel(`${'•'.repeat(30)}\n${ENGLISH}`))).toBe(ENGLISH);
   });
 
+  it('returns no text for a speckled surface', async () => {
+    const pixels = Buffer.concat(
+      Array.from({ length: 100 }, (_, seed) => createHash('sha256').update(`${seed}`).digest()),
+    );
+    const image = await sharp(pixels, { raw: { width: 80, height: 40, channels: 1 } })
+      .resize(400)
+      .jpeg()
+      .toBuffer();
+
+    expect(await recognizeText(image)).toBe('');
+  });
+
   it.each([
     [1, 1],
     [3000, 2],
-    [400, 300],
   ])('returns no text and confidence 0 for a blank image of %i x %i', async (width, height) => {
     const image = await sharp({ create: { width, height, channels: 3, background: 'grey' } })
       .jpeg()

@@ -2,20 +2,28 @@ import { areAdjacent, sortInReadingOrder } from './readingOrder.js';
 import { getLineLength } from './textLines.js';
 import { computeConfidence, isRightToLeft, joinWords } from './words.js';
 
-const MIN_LINE_CONFIDENCE = 45;
-const MIN_SHORT_LINE_CONFIDENCE = 70;
-const SHORT_LINE_CHARACTER_COUNT = 6;
+const CLEAR_CONFIDENCE = 70;
+const MIN_LINE_CONFIDENCE = 40;
 const MIN_END_WORD_CONFIDENCE = 50;
+// Texture yields a clear word now and then, and even blurred print yields more than this share.
+const MIN_CLEAR_WORD_SHARE = 0.03;
 
 const countAlphanumerics = (text) => text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
 
+// Tesseract finds confident words of up to three letters in any texture.
+const isClearWord = ({ text, confidence }) =>
+  confidence >= CLEAR_CONFIDENCE && /\p{L}{4}/u.test(text);
+
+/** Returns whether the lines are print, rather than the texture of a table top or of food. */
+export function containsPrint(lines) {
+  const words = lines.flatMap((line) => line.words);
+  return words.filter(isClearWord).length > MIN_CLEAR_WORD_SHARE * words.length;
+}
+
 function isLegible({ words, isClipped }) {
-  const characterCount = countAlphanumerics(joinWords(words));
-  const minConfidence =
-    isClipped || characterCount < SHORT_LINE_CHARACTER_COUNT
-      ? MIN_SHORT_LINE_CONFIDENCE
-      : MIN_LINE_CONFIDENCE;
-  return characterCount >= 2 && computeConfidence(words) >= minConfidence;
+  const confidence = computeConfidence(words);
+  if (confidence >= CLEAR_CONFIDENCE) return countAlphanumerics(joinWords(words)) >= 2;
+  return !isClipped && confidence >= MIN_LINE_CONFIDENCE && words.some(isClearWord);
 }
 
 /** Removes what the edge of a pack or a frame adds to the ends of a line, such as '|' or '—'. */

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { openImage } from '../../media/openImage.js';
 import { toRaster } from './raster.js';
-import { findMaxBy } from './statistics.js';
 
 const MAX_EDGE_PIXELS = 3000;
+const MIN_DEVIATION_RATIO = 1.5;
 
 /** Returns the RGB pixels of a JPEG or PNG file. Rejects if the file is damaged. */
 export async function decodePhoto(imageBuffer) {
@@ -24,9 +24,15 @@ export function extractBrightness(photo) {
   return toRaster(openPixels(photo).greyscale());
 }
 
-/** Returns the colour channel that varies most. It shows text as bright as its background. */
-export async function extractWidestChannel(photo) {
+/**
+ * Returns the colour channel that varies clearly more than the others, or null. Text that is as
+ * bright as its background, such as red on green, shows only there.
+ */
+export async function findContrastingChannel(photo) {
   const { channels } = await openPixels(photo).stats();
-  const channelIndex = channels.indexOf(findMaxBy(channels, ({ stdev }) => stdev));
-  return toRaster(openPixels(photo).extractChannel(channelIndex));
+  // The deviation of a single pixel is NaN.
+  const deviations = channels.map(({ stdev }) => stdev || 0);
+  const maxDeviation = Math.max(...deviations);
+  if (maxDeviation <= MIN_DEVIATION_RATIO * Math.min(...deviations)) return null;
+  return toRaster(openPixels(photo).extractChannel(deviations.indexOf(maxDeviation)));
 }

@@ -1,16 +1,18 @@
-import { composeReading, selectTextLines } from './labelText.js';
+import { composeReading, containsPrint, selectTextLines } from './labelText.js';
 import { rankLanguages } from './languageCues.js';
 import { extractLineImage } from './lineImage.js';
 import { mergeReadings } from './mergeReadings.js';
 import { findUprightPage } from './orientation.js';
 import { areAdjacent } from './readingOrder.js';
+import { sumBy } from './statistics.js';
 import { ATTEMPTS_PER_LANGUAGE } from './tesseractEngine.js';
 import { getLineLength } from './textLines.js';
 import { computeConfidence, isRightToLeft, joinWords } from './words.js';
 
+const PRINT_CHECK_LINE_COUNT = 25;
 const RETRY_PASS_COUNT = 3;
-// Bounds the time of a retry pass, in text heights of line: about 15 lines of an ingredient list.
-const RETRY_PASS_LENGTH = 450;
+// Bounds the time of a retry pass, in text heights of line: about 8 lines of an ingredient list.
+const RETRY_PASS_LENGTH = 300;
 const SETTLED_WORD_CONFIDENCE = 80;
 const OTHER_SCRIPT_CONFIDENCE = 45;
 const MIN_OTHER_SCRIPT_LENGTH = 4;
@@ -44,16 +46,19 @@ function chooseRetryLanguage(line, textLines) {
 function planRetries(lines) {
   const textLines = selectTextLines(lines);
   const countCommas = (line) =>
-    textLines.includes(line) ? joinWords(line.words).split(/[,;] /).length : 0;
-  let remainingLength = RETRY_PASS_LENGTH;
-  return lines
+    textLines.includes(line) ? joinWords(line.words).split(/[,;،] /).length : 0;
+  const candidates = lines
     .map((line) => ({ line, language: chooseRetryLanguage(line, textLines) }))
     .filter(
       ({ line, language }) => language && countReadings(line, language) < ATTEMPTS_PER_LANGUAGE,
     )
-    .sort((first, second) => countCommas(second.line) - countCommas(first.line))
-    .filter(({ line }) => (remainingLength -= getLineLength(line)) > 0)
-    .sort((first, second) => first.language.localeCompare(second.language));
+    .sort((first, second) => countCommas(second.line) - countCommas(first.line));
+  const retries = [];
+  for (const candidate of candidates) {
+    if (sumBy(retries, ({ line }) => getLineLength(line)) >= RETRY_PASS_LENGTH) break;
+    retries.push(candidate);
+  }
+  return retries.sort((first, second) => first.language.localeCompare(second.language));
 }
 
 async function readLine(engine, line, language) {
@@ -73,7 +78,11 @@ export async function readLabel(engine, photo, onDraft) {
     image: extractLineImage(page.raster, line),
     readings: [],
   }));
-  for (const line of lines) await readLine(engine, line, mainLanguage);
+  const salientLines = lines.slice(0, PRINT_CHECK_LINE_COUNT);
+  for (const line of salientLines) await readLine(engine, line, mainLanguage);
+  if (!containsPrint(salientLines)) return { text: '', confidence: 0 };
+  for (const line of lines.slice(PRINT_CHECK_LINE_COUNT))
+    await readLine(engine, line, mainLanguage);
 
   for (let pass = 0; pass < RETRY_PASS_COUNT; pass++) {
     onDraft(composeReading(lines));

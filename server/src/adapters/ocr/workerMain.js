@@ -1,6 +1,6 @@
 // Entry point of an OCR worker process. An unexpected error ends the process; the pool replaces it.
 import sharp from 'sharp';
-import { decodePhoto, extractBrightness, extractWidestChannel } from './photo.js';
+import { decodePhoto, extractBrightness, findContrastingChannel } from './photo.js';
 import { readLabel } from './readLabel.js';
 import { startTesseract } from './tesseractEngine.js';
 
@@ -14,6 +14,14 @@ function sendDraft(reading) {
   if (reading.text) process.send({ type: 'draft', reading });
 }
 
+async function readPhoto(photo) {
+  const engine = await enginePromise;
+  const reading = await readLabel(engine, await extractBrightness(photo), sendDraft);
+  if (reading.text) return reading;
+  const channel = await findContrastingChannel(photo);
+  return channel ? readLabel(engine, channel, sendDraft) : reading;
+}
+
 async function handleImage(imageBuffer) {
   let photo;
   try {
@@ -22,11 +30,7 @@ async function handleImage(imageBuffer) {
     process.send({ type: 'invalidImage', message: error.message });
     return;
   }
-  const engine = await enginePromise;
-  let reading = await readLabel(engine, await extractBrightness(photo), sendDraft);
-  if (!reading.text)
-    reading = await readLabel(engine, await extractWidestChannel(photo), sendDraft);
-  process.send({ type: 'result', reading });
+  process.send({ type: 'result', reading: await readPhoto(photo) });
 }
 
 process.on('message', handleImage);
