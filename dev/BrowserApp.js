@@ -27,6 +27,8 @@ export default function BrowserApp() {
   // react-native-web mirrors start and end by the `dir` prop, not by the `direction` style.
   return (
     <View dir={i18n.dir(language)} lang={language} style={{ flex: 1 }}>
+      {/* A phone draws no focus ring around a text field. */}
+      <style>{'input, textarea { outline: none; }'}</style>
       <App services={services} />
     </View>
   );

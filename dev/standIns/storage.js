@@ -9,6 +9,5 @@ export function createMemoryStorage(initialEntries = {}) {
     removeItem: async (key) => {
       entries.delete(key);
     },
-    listKeys: async () => [...entries.keys()],
   };
 }

@@ -4,6 +4,7 @@ import { createAccountRouter } from './accounts/accountRoutes.js';
 import { createAuthenticationMiddleware } from './accounts/authentication.js';
 import { createCityRouter } from './cities/cityRoutes.js';
 import { createContributionRouter } from './contributions/contributionRoutes.js';
+import { createAppLinkRouter } from './http/appLinks.js';
 import { handleError } from './http/errorHandler.js';
 import { createValidationMiddleware } from './http/validation.js';
 import { createRequestLogger } from './logger.js';
@@ -48,7 +49,7 @@ export function createApp(dependencies, { validateResponses = false } = {}) {
   });
 
   // Web pages are not part of the API contract.
-  app.use(createPageRouter(dependencies));
+  app.use(createPageRouter(dependencies), createAppLinkRouter(dependencies));
 
   app.use(createAuthenticationMiddleware(dependencies));
   app.use(express.json({ limit: JSON_BODY_LIMIT }));

@@ -18,6 +18,7 @@ const OPTIONAL = { default: undefined };
 // Each group is a feature that is off until all of its variables are set.
 const VARIABLE_GROUPS = [
   ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+  ['ANDROID_PACKAGE', 'ANDROID_CERTIFICATE_SHA256'],
   ['AI_BASE_URL', 'AI_MODEL'],
 ];
 
@@ -65,6 +66,9 @@ export function readConfig(environment) {
       APPLE_BASE_URL: httpUrl({ default: 'https://appleid.apple.com' }),
       GOOGLE_CLIENT_ID: str(OPTIONAL),
       GOOGLE_KEYS_URL: httpUrl({ default: 'https://www.googleapis.com/oauth2/v3/certs' }),
+      IOS_APP_ID: str(OPTIONAL),
+      ANDROID_PACKAGE: str(OPTIONAL),
+      ANDROID_CERTIFICATE_SHA256: str(OPTIONAL),
       AI_BASE_URL: httpUrl(OPTIONAL),
       AI_MODEL: str(OPTIONAL),
       AI_API_KEY: str(OPTIONAL),
@@ -94,6 +98,11 @@ export function readConfig(environment) {
     google: variables.GOOGLE_CLIENT_ID && {
       clientId: variables.GOOGLE_CLIENT_ID,
       keysUrl: variables.GOOGLE_KEYS_URL,
+    },
+    iosAppId: variables.IOS_APP_ID,
+    androidApp: variables.ANDROID_PACKAGE && {
+      packageName: variables.ANDROID_PACKAGE,
+      certificateSha256: variables.ANDROID_CERTIFICATE_SHA256,
     },
     ai: variables.AI_BASE_URL && {
       baseUrl: variables.AI_BASE_URL,

@@ -8,7 +8,14 @@ export default function IconTile({ icon, color = 'primary', size = 44, style }) 
   const iconColor = colors[color] ?? color;
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: getTint(iconColor) }, style]}>
+    <View
+      style={[
+        styles.tile,
+        shape,
+        { backgroundColor: colors[`${color}Tint`] ?? getTint(iconColor) },
+        style,
+      ]}
+    >
       <Icon name={icon} color={iconColor} size={size * 0.55} />
     </View>
   );

@@ -50,6 +50,12 @@ function PlaceCard({ place, caption, onPress }) {
   const { formatDistance, formatName } = useFormat();
   const now = useNow();
   const featureLabels = listFeatureLabels(place, t).slice(0, FEATURE_BADGE_COUNT);
+  // Few mosques list hours, so their facilities say more than "Hours unknown" does.
+  const hasOpenStatus =
+    place.category !== 'mosque' ||
+    place.hours !== null ||
+    place.status === 'closed' ||
+    featureLabels.length === 0;
   const jumuahLabel =
     place.jumuahTimes.length > 0 &&
     t('place.jumuahAt', { time: isolateLeftToRight(place.jumuahTimes.join(', ')) });
@@ -87,7 +93,7 @@ function PlaceCard({ place, caption, onPress }) {
           <RatingText place={place} />
         </Row>
         <Row isWrapping style={styles.badges}>
-          <OpenStatusBadge place={place} now={now} />
+          {hasOpenStatus && <OpenStatusBadge place={place} now={now} />}
           <HalalBadge place={place} now={now} />
           {featureLabels.map((label) => (
             <Badge key={label} tone="outline" label={label} />

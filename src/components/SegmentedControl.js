@@ -16,7 +16,14 @@ const VARIANTS = {
 };
 
 /** A choice among two or three `options`, each `{ value, label, icon }`. */
-export default function SegmentedControl({ label, options, value, variant = 'plain', onChange }) {
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  variant = 'plain',
+  isIconOnly = false,
+  onChange,
+}) {
   const { colors } = useTheme();
   const { track, text, selection, selectedText } = VARIANTS[variant];
   return (
@@ -32,21 +39,26 @@ export default function SegmentedControl({ label, options, value, variant = 'pla
           <Touchable
             key={String(option.value)}
             role="radio"
+            aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors[selection] }]}>
-              {option.icon && <Icon name={option.icon} size={16} color={foreground} />}
-              <AppText
-                variant="secondary"
-                weight="medium"
-                color={foreground}
-                isCentered
-                style={styles.label}
-              >
-                {option.label}
-              </AppText>
+              {option.icon && (
+                <Icon name={option.icon} size={isIconOnly ? 20 : 16} color={foreground} />
+              )}
+              {!isIconOnly && (
+                <AppText
+                  variant="secondary"
+                  weight="medium"
+                  color={foreground}
+                  isCentered
+                  style={styles.label}
+                >
+                  {option.label}
+                </AppText>
+              )}
             </View>
           </Touchable>
         );

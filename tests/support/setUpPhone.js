@@ -18,6 +18,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
 
 beforeEach(() => {
+  // The server answers when it is ready, not inside act(), so React schedules those updates itself.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // Screen transitions then end at once, and no animation outlives its test.
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 });

@@ -18,6 +18,11 @@ import { joinDetails } from '../../utils/format.js';
 import { formatFullAddress } from '../../utils/placeLinks.js';
 import FavouriteButton from '../contributions/FavouriteButton.js';
 
+function chooseTitleVariant(name) {
+  if (name.length > 44) return 'section';
+  return name.length > 24 ? 'subtitle' : 'title';
+}
+
 /** Until `place` has loaded, `preview` gives the name and category that the list already knew. */
 export default function PlaceHeader({ place, preview }) {
   const { t } = useTranslation();
@@ -63,7 +68,7 @@ export default function PlaceHeader({ place, preview }) {
         <Column isFlexible>
           <AppText
             role="heading"
-            variant={formatName(shownPlace).length > 32 ? 'subtitle' : 'title'}
+            variant={chooseTitleVariant(formatName(shownPlace))}
             color="onHeader"
             maxFontSizeMultiplier={1.5}
           >

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Header from '../../components/Header.js';
 import LocationButton from '../../components/LocationButton.js';
 import Screen from '../../components/Screen.js';
@@ -18,10 +19,14 @@ import RecentSearches from './RecentSearches.js';
 import SearchList from './SearchList.js';
 import SearchMap from './SearchMap.js';
 
+// Below this width the labels of the view toggle would crowd out the city name.
+const NARROW_WIDTH = 360;
+
 export default function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const { filters, view, browsedCity } = useSearchStore();
+  const { width, fontScale } = useWindowDimensions();
   const userLocation = useUserLocation();
   const [isTyping, setIsTyping] = useState(false);
   const origin = browsedCity ?? userLocation;
@@ -41,6 +46,7 @@ export default function SearchScreen({ navigation }) {
           actions={
             <SegmentedControl
               variant="header"
+              isIconOnly={width / fontScale < NARROW_WIDTH}
               label={t('search.view')}
               value={view}
               onChange={selectSearchView}
@@ -75,7 +81,11 @@ export default function SearchScreen({ navigation }) {
         />
       ) : (
         // A new city starts a new map, while a small move of the device leaves the view alone.
-        <SearchMap key={formatName(origin)} origin={origin} filters={filters} />
+        <SearchMap
+          key={origin.isDevicePosition ? 'device' : `${origin.lat},${origin.lng}`}
+          origin={origin}
+          filters={filters}
+        />
       )}
     </Screen>
   );
