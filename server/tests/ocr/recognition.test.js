@@ -85,6 +85,20 @@ describe('print and lighting', () => {
   });
 });
 
+describe('rows that are easy to miss', () => {
+  it('reads a row that is underlined from end to end', async () => {
+    const label = await renderLabel('Zutaten: Zucker, Salz,\n<u>Schweinegelatine, Weizenmehl</u>');
+
+    expect(await recognizeText(label)).toContain('Schweinegelatine');
+  });
+
+  it('reads a last row of one short Arabic word', async () => {
+    const label = await renderLabel('المكونات: سكر، ملح الطعام،\nلحم', { font: 'DejaVu Sans 32' });
+
+    expect(await recognizeText(label)).toMatch(/\nلحم$/);
+  });
+});
+
 describe('marks that are not text', () => {
   it('leaves out a dotted rule', async () => {
     expect(await recognizeText(await renderLabel(`${'•'.repeat(30)}\n${ENGLISH}`))).toBe(ENGLISH);

@@ -18,10 +18,13 @@ function getRatio(first, second) {
 
 function hasTextShape(glyph) {
   const height = getGlyphHeight(glyph);
+  const width = getGlyphWidth(glyph);
+  // An underline joins many letters into one mark, which unlike a rule has strokes all along.
+  const isUnderlinedText = width > height && glyph.strokeCount >= width / height / 2;
   return (
     height >= MIN_GLYPH_HEIGHT &&
     height <= MAX_GLYPH_HEIGHT &&
-    getRatio(height, getGlyphWidth(glyph)) <= MAX_ELONGATION
+    (getRatio(height, width) <= MAX_ELONGATION || isUnderlinedText)
   );
 }
 

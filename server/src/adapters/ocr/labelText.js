@@ -1,5 +1,4 @@
 import { areAdjacent, sortInReadingOrder } from './readingOrder.js';
-import { getLineLength } from './textLines.js';
 import { computeConfidence, isRightToLeft, joinWords } from './words.js';
 
 const CLEAR_CONFIDENCE = 70;
@@ -41,8 +40,7 @@ function trimStrayMarks(words) {
 export function selectTextLines(lines) {
   const textLines = new Set(lines.filter(isLegible));
   const candidates = lines.filter(
-    (line) =>
-      !line.isClipped && getLineLength(line) >= 3 && /\p{L}{3}/u.test(joinWords(line.words)),
+    ({ isClipped, words }) => !isClipped && /\p{L}{3}/u.test(joinWords(words)),
   );
   // The iteration also visits the lines that it adds, and so follows a paragraph to its end.
   for (const textLine of textLines) {

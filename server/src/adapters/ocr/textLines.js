@@ -1,11 +1,13 @@
 import { chainGlyphs } from './glyphChains.js';
 import { getGlyphCenter, getGlyphHeight, getGlyphWidth } from './glyphs.js';
+import { areAdjacent } from './readingOrder.js';
 import { fitLine, getQuantile, getWeightedMedian, sumBy } from './statistics.js';
 
 const MAX_LINE_COUNT = 150;
 // In text heights. Tesseract refuses an image that is wider than 32,767 pixels.
 const MAX_LINE_LENGTH = 400;
 const MAX_EXTENSION_LENGTH = 8;
+const MAX_SHORT_ROW_LENGTH = 5;
 const SMOOTHING_HEIGHTS = 2.5;
 
 /** Returns a smooth function `y(x)` through the points: local regression at evenly spaced knots. */
@@ -115,27 +117,47 @@ function extendLine(line, looseGlyphs) {
 }
 
 /**
+ * Returns the last rows of paragraphs that are too short to look like text by themselves, such as
+ * one Arabic word without a tall letter. Each takes the height of the row beside it.
+ */
+function findShortRows(chains, lines) {
+  return chains.flatMap((chain) => {
+    if (chain.strokeCount < 1.5 || chain.glyphs.some((glyph) => isOnAnyLine(glyph, lines)))
+      return [];
+    const { y } = getGlyphCenter(chain.glyphs[0]);
+    const toRow = ({ height }) => ({ ...chain, height, getY: () => y });
+    const neighbor = lines.find(
+      (line) =>
+        chain.contrast > 0.7 * line.contrast &&
+        chain.height > 0.4 * line.height &&
+        chain.height < 1.5 * line.height &&
+        getLineLength(toRow(line)) <= MAX_SHORT_ROW_LENGTH &&
+        getLineLength(line) > MAX_SHORT_ROW_LENGTH &&
+        areAdjacent(line, toRow(line)),
+    );
+    return neighbor ? [toRow(neighbor)] : [];
+  });
+}
+
+/**
  * Returns the lines, the most salient first, each with its centre curve `getY(x)`. A chain that
  * lies on a more salient line is dropped: it consists of accents or of the gaps between letters.
  */
 export function findTextLines(glyphs) {
-  const candidates = chainGlyphs(glyphs)
+  const chains = chainGlyphs(glyphs)
     .map(describeLine)
-    .filter(hasLetterShapes)
     .sort((first, second) => second.salience - first.salience);
   const lines = [];
-  for (const line of candidates) {
+  for (const chain of chains.filter(hasLetterShapes)) {
     if (lines.length === MAX_LINE_COUNT) break;
-    const coveredCount = line.glyphs.filter((glyph) => isOnAnyLine(glyph, lines)).length;
-    if (coveredCount > line.glyphs.length / 2) continue;
-    lines.push({ ...line, getY: traceCenter(line.glyphs, line) });
+    const coveredCount = chain.glyphs.filter((glyph) => isOnAnyLine(glyph, lines)).length;
+    if (coveredCount > chain.glyphs.length / 2) continue;
+    lines.push({ ...chain, getY: traceCenter(chain.glyphs, chain) });
   }
-  const looseGlyphs = glyphs.filter(
-    (glyph) =>
-      !isOnAnyLine(
-        glyph,
-        lines.filter(({ polarity }) => polarity === glyph.polarity),
-      ),
-  );
-  return lines.map((line) => extendLine(line, looseGlyphs));
+  const looseGlyphs = glyphs.filter((glyph) => {
+    const samePolarityLines = lines.filter(({ polarity }) => polarity === glyph.polarity);
+    return !isOnAnyLine(glyph, samePolarityLines);
+  });
+  const extendedLines = lines.map((line) => extendLine(line, looseGlyphs));
+  return [...extendedLines, ...findShortRows(chains, extendedLines)].slice(0, MAX_LINE_COUNT);
 }
