@@ -5,6 +5,7 @@ import { insertPlaces } from '../../src/places/placeWrites.js';
 import { SAMPLE_ACCOUNTS } from './sampleAccounts.js';
 import { SAMPLE_CITIES } from './sampleCities.js';
 import { SAMPLES } from './samplePlaces.js';
+import { SAMPLE_PRODUCT_ROWS } from './sampleProducts.js';
 import { createContentRows, createDatedRows, createQueueRows, getOwner } from './sampleRows.js';
 import { createTimetableRows } from './sampleTimetables.js';
 
@@ -117,5 +118,6 @@ export async function seedDatabase({ database, clock }) {
     if (isSeeded) await refreshDates(transaction, context);
     else await insertSamples(transaction, context);
     await insertMissingRows(transaction, 'mosque_times', createTimetableRows(today));
+    await insertMissingRows(transaction, 'products', SAMPLE_PRODUCT_ROWS);
   });
 }
