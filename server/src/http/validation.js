@@ -33,6 +33,15 @@ export function createValidationMiddleware({ validateResponses }) {
         limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 1024 },
       },
     }),
+    (error, request, _response, next) => {
+      // The validator reports a cut-off or malformed multipart body as a server error.
+      const isMalformedForm = error.status === 500 && request.is('multipart');
+      next(
+        isMalformedForm
+          ? createParameterError('body', 'must be complete multipart/form-data')
+          : error,
+      );
+    },
     (request, _response, next) => {
       assertStorableText(request.query, 'query');
       assertStorableText(request.body, 'body');
