@@ -62,3 +62,10 @@ describe('getReasonText', () => {
     expect(() => getReasonText('constructor', 'en')).toThrow(RangeError);
   });
 });
+
+it.each(['water, barley malt, hops', 'Wasser, Gerstenmalz, Hopfen', 'eau, malt d’orge, houblon'])(
+  'does not clear a beer, whose list names no alcohol: %s',
+  (text) => {
+    expect(classifyIngredients(text).items.at(-1).reasonCode).toBe('possible_alcohol');
+  },
+);
