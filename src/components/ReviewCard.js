@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../hooks/useFormat.js';
 import { joinDetails } from '../utils/format.js';
-import { RADIUS, SPACING } from '../utils/theme.js';
+import { SPACING } from '../utils/theme.js';
 import AppText from './AppText.js';
 import Banner from './Banner.js';
 import Card from './Card.js';
 import Column from './Column.js';
 import InitialAvatar from './InitialAvatar.js';
+import MemberText from './MemberText.js';
+import ReplyNote from './ReplyNote.js';
 import Row from './Row.js';
 import StarRating from './StarRating.js';
-import { useTheme } from './ThemeContext.js';
 
 /**
  * A review with the owner's reply. All other props are elements: `header` opens the card,
@@ -19,7 +20,6 @@ import { useTheme } from './ThemeContext.js';
  */
 export default function ReviewCard({ review, header, actions, footer, children }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatTimestamp } = useFormat();
   return (
     <Card>
@@ -27,9 +27,9 @@ export default function ReviewCard({ review, header, actions, footer, children }
       <Row gap="md">
         <InitialAvatar name={review.authorName} />
         <Column isFlexible>
-          <AppText variant="label" numberOfLines={1}>
+          <MemberText variant="label" numberOfLines={1}>
             {review.isOwn ? t('review.yours') : review.authorName}
-          </AppText>
+          </MemberText>
           <Row isWrapping style={styles.details}>
             <StarRating rating={review.rating} />
             <AppText variant="secondary" color="textSecondary">
@@ -50,16 +50,9 @@ export default function ReviewCard({ review, header, actions, footer, children }
           message={review.hiddenReason}
         />
       )}
-      <AppText>{review.text}</AppText>
+      <MemberText>{review.text}</MemberText>
       {children}
-      {review.ownerReply && (
-        <Column style={[styles.reply, { backgroundColor: colors.muted }]}>
-          <AppText variant="secondary" color="textSecondary">
-            {t('review.ownerReply')}
-          </AppText>
-          <AppText>{review.ownerReply}</AppText>
-        </Column>
-      )}
+      {review.ownerReply && <ReplyNote label={t('review.ownerReply')} text={review.ownerReply} />}
       {footer}
     </Card>
   );
@@ -68,5 +61,4 @@ export default function ReviewCard({ review, header, actions, footer, children }
 const styles = StyleSheet.create({
   details: { rowGap: 0 },
   actions: { marginEnd: -SPACING.sm },
-  reply: { padding: SPACING.md, borderRadius: RADIUS.chip },
 });

@@ -59,9 +59,16 @@ export async function replaceReviewPhotos(transaction, photos) {
   await attachPhotos(transaction, photos);
 }
 
-export async function deletePhoto(database, userId, photoId) {
-  await database.queryRows(
-    'DELETE FROM media WHERE key = (SELECT key FROM photos WHERE id = $1 AND user_id = $2)',
-    [photoId, userId],
-  );
+/** Does nothing when the member has no such photo, so that a retry succeeds. */
+export function deletePhoto(database, userId, photoId) {
+  return database.runTransaction(async (transaction) => {
+    const photo = await transaction.queryRow(
+      'SELECT key, place_id FROM photos WHERE id = $1 AND user_id = $2',
+      [photoId, userId],
+    );
+    if (!photo) return;
+    // A concurrent edit of the review would otherwise attach the deleted key again.
+    await lockPlace(transaction, photo.placeId, { includeHidden: true });
+    await transaction.queryRows('DELETE FROM media WHERE key = $1', [photo.key]);
+  });
 }

@@ -3,6 +3,7 @@ import { fetchOwnReports } from '../../api/contributions.js';
 import AppText from '../../components/AppText.js';
 import Column from '../../components/Column.js';
 import EmptyState from '../../components/EmptyState.js';
+import MemberText from '../../components/MemberText.js';
 import PagedList from '../../components/PagedList.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { openTab } from '../../navigation/navigationRef.js';
@@ -19,7 +20,7 @@ export default function ReportList() {
         <ContributionCard contribution={report} header={<PlaceLabelRow place={report.place} />}>
           <Column>
             <AppText variant="label">{t(`report.reason.${report.reason}`)}</AppText>
-            {report.note ? <AppText color="textSecondary">{report.note}</AppText> : null}
+            {report.note ? <MemberText color="textSecondary">{report.note}</MemberText> : null}
           </Column>
         </ContributionCard>
       )}

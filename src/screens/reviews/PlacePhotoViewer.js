@@ -6,6 +6,7 @@ import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import Column from '../../components/Column.js';
 import IconButton from '../../components/IconButton.js';
+import MemberText from '../../components/MemberText.js';
 import PhotoViewer from '../../components/PhotoViewer.js';
 import Row from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -42,9 +43,9 @@ export default function PlacePhotoViewer({ photos, openIndex, onClose }) {
         )}
         <Row>
           <Column isFlexible>
-            <AppText variant="label" color="onHeader" numberOfLines={1}>
+            <MemberText variant="label" color="onHeader" numberOfLines={1}>
               {photo.authorName}
-            </AppText>
+            </MemberText>
             <AppText variant="secondary" color="onHeaderSecondary">
               {formatTimestamp(photo.createdAt)}
             </AppText>

@@ -4,12 +4,14 @@ import { blockAuthor, deletePhoto, deleteReview } from '../../api/reviews.js';
 import { useConfirmation } from '../../components/DialogProvider.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { requireSignIn } from '../../navigation/signInFlow.js';
+import { useMember } from '../../stores/sessionStore.js';
 
 /** Returns `listReviewActions(review)` and `listPhotoActions(photo)`, which give menu actions. */
 export function useContentActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
+  const isModerator = useMember()?.role === 'moderator';
   const showsErrorToast = true;
   const block = useWrite(blockAuthor, { successMessage: t('block.done'), showsErrorToast });
   const reviewDeletion = useWrite(deleteReview, {
@@ -20,6 +22,17 @@ export function useContentActions() {
     successMessage: t('photo.deleted'),
     showsErrorToast,
   });
+
+  function createHideAction({ reviewId, photoId }, subject) {
+    const action = reviewId ? 'hide_review' : 'hide_photo';
+    const params = { action, id: reviewId ?? photoId, subject };
+    return {
+      icon: 'eye-off-outline',
+      label: t(`moderation.action.${action}`),
+      isDestructive: true,
+      onPress: () => requireSignIn(() => navigation.navigate('ModerationDecision', params)),
+    };
+  }
 
   /** `content` is `{ reviewId }` or `{ photoId }`. */
   function listSafetyActions(content, name) {
@@ -45,6 +58,7 @@ export function useContentActions() {
         isDestructive: true,
         onPress: () => requireSignIn(confirmBlock),
       },
+      ...(isModerator ? [createHideAction(content, name)] : []),
     ];
   }
 

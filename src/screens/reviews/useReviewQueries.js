@@ -1,25 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
+import { NETWORK_ERROR } from '../../api/apiError.js';
 import { fetchOwnReviews, fetchPlacePhotos, fetchPlaceReviews } from '../../api/reviews.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useIsOffline } from '../../stores/connectionStore.js';
 import { useMember } from '../../stores/sessionStore.js';
 
-// These load only online. Offline they keep what they have, and Place detail shows no error.
+/** Offline it sends no request: it keeps the pages that it has, or else reports a network error. */
+function useOnlinePagedQuery(queryKey, fetchPage) {
+  const isOffline = useIsOffline();
+  const query = usePagedQuery({ queryKey, fetchPage, enabled: !isOffline });
+  return isOffline && !query.items ? { ...query, error: NETWORK_ERROR } : query;
+}
 
 export function usePlaceReviews(placeId) {
-  return usePagedQuery({
-    queryKey: ['placeReviews', placeId],
-    fetchPage: (options) => fetchPlaceReviews(placeId, options),
-    enabled: !useIsOffline(),
-  });
+  return useOnlinePagedQuery(['placeReviews', placeId], (options) =>
+    fetchPlaceReviews(placeId, options),
+  );
 }
 
 export function usePlacePhotos(placeId) {
-  return usePagedQuery({
-    queryKey: ['placePhotos', placeId],
-    fetchPage: (options) => fetchPlacePhotos(placeId, options),
-    enabled: !useIsOffline(),
-  });
+  return useOnlinePagedQuery(['placePhotos', placeId], (options) =>
+    fetchPlacePhotos(placeId, options),
+  );
 }
 
 /** Returns the member's review of the place in any status, or undefined. */
