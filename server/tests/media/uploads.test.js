@@ -99,6 +99,14 @@ describe('POST /media', () => {
     await client.post('/media').field('file', 'text').expect(400);
   });
 
+  it('returns 400 when the multipart body is cut off', async () => {
+    await client
+      .post('/media')
+      .type('multipart/form-data; boundary=x')
+      .send('--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nabc')
+      .expect(400);
+  });
+
   it('returns 401 for a guest', async () => {
     await server.createClient().post('/media').attach('file', JPEG, 'photo.jpg').expect(401);
   });
