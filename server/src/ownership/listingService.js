@@ -2,6 +2,7 @@ import { hasListingSection } from '../../../domain/ownership.js';
 import { assertPlaceEditor, isModerator } from '../accounts/authorization.js';
 import { createOnce } from '../database/idempotency.js';
 import { ConflictError } from '../errors.js';
+import { recordDecision } from '../moderation/decisionLog.js';
 import { listPlaceDetails } from '../places/placeDetails.js';
 import { createPlaceNotFoundError, getPlace, lockPlace } from '../places/placeQueries.js';
 import { assertCurrentVersion, editPlace } from '../places/placeWrites.js';
@@ -47,11 +48,13 @@ export function saveListingSection(
       const changes = await SECTION_WRITERS[section]({ transaction, place, user, now }, edit);
       await editPlace(transaction, place, changes, now);
       if (place.ownerId !== user.id) {
-        await transaction.queryRows(
-          `INSERT INTO moderation_decisions (moderator_id, action, place_id, reason, created_at)
-           VALUES ($1, 'edit_place', $2, $3, $4)`,
-          [user.id, placeId, edit.reason?.trim() ?? '', now],
-        );
+        await recordDecision(transaction, {
+          moderatorId: user.id,
+          action: 'edit_place',
+          placeId,
+          reason: edit.reason?.trim() ?? '',
+          now,
+        });
       }
       return placeId;
     });
