@@ -15,5 +15,5 @@ it('6. a third confirmation makes a restaurant without a certificate community-c
   await pressText('Confirm halal');
 
   expect(await screen.findByText('Confirmed by the community')).toBeOnTheScreen();
-  expect(screen.getByText('You and 2 others confirmed')).toBeOnTheScreen();
+  expect(await screen.findByText('You and 2 others confirmed')).toBeOnTheScreen();
 });

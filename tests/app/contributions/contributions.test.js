@@ -66,7 +66,7 @@ describe('confirmations', () => {
     await pressText('Withdraw');
 
     await screen.findByText('Not verified yet');
-    expect(screen.getByText('2 people confirmed')).toBeOnTheScreen();
+    expect(await screen.findByText('2 people confirmed')).toBeOnTheScreen();
   });
 
   it("offers the place's owner neither a confirmation nor a review", async () => {
