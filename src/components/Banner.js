@@ -3,6 +3,7 @@ import { RADIUS, SPACING, TOUCH_TARGET } from '../utils/theme.js';
 import AppText from './AppText.js';
 import Column from './Column.js';
 import Icon from './Icon.js';
+import MemberText from './MemberText.js';
 import Row from './Row.js';
 import { useTheme } from './ThemeContext.js';
 import Touchable from './Touchable.js';
@@ -20,22 +21,24 @@ export default function Banner({
   icon = DEFAULT_ICONS[tone],
   title,
   message,
+  isMemberText = false,
   action,
 }) {
   const { colors } = useTheme();
+  const Text = isMemberText ? MemberText : AppText;
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} />
       <Column isFlexible>
         {title ? (
-          <AppText variant="secondary" weight="bold" color={tone}>
+          <Text variant="secondary" weight="bold" color={tone}>
             {title}
-          </AppText>
+          </Text>
         ) : null}
         {message ? (
-          <AppText variant="secondary" color={tone}>
+          <Text variant="secondary" color={tone}>
             {message}
-          </AppText>
+          </Text>
         ) : null}
       </Column>
       {action && (

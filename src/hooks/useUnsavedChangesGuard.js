@@ -14,7 +14,9 @@ export function useUnsavedChangesGuard(hasUnsavedChanges) {
   const isLeavingRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    // `discardsChanges` is set when another member signs in, who must not get this form.
     const mayLeave =
+      data.action.discardsChanges ||
       isLeavingRef.current ||
       (await askConfirmation({
         title: t('form.discardTitle'),

@@ -8,6 +8,16 @@ import { selectIsOffline, useConnectionStore } from '../stores/connectionStore.j
 import { getErrorMessage } from '../utils/errorMessages.js';
 import { useServices } from './useServices.js';
 
+/** Marks everything stale, so that no list can miss a change. Only mounted queries refetch. */
+function refetchAfterWrite(queryClient) {
+  // Invalidation restarts a refetch but not a first fetch, whose answer may predate the write.
+  queryClient.resetQueries({
+    fetchStatus: 'fetching',
+    predicate: (query) => query.state.data === undefined,
+  });
+  queryClient.invalidateQueries();
+}
+
 /**
  * The one way to send a write. It is blocked offline, leads a guest or an expired session through
  * Sign-in and then resumes, and repeats its idempotency key when the same input is retried.
@@ -47,8 +57,7 @@ export function useWrite(
     },
     onSuccess(result, input) {
       attemptRef.current = null;
-      // Only mounted queries refetch, and no list can miss a change.
-      queryClient.invalidateQueries();
+      refetchAfterWrite(queryClient);
       if (successMessage) {
         haptics.notifySuccess();
         showToast(successMessage);

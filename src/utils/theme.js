@@ -11,7 +11,7 @@ export const FONTS = {
 export const TYPOGRAPHY = {
   hero: { fontSize: 34, lineHeight: 44, fontFamily: FONTS.bold },
   title: { fontSize: 24, lineHeight: 32, fontFamily: FONTS.bold },
-  subtitle: { fontSize: 20, lineHeight: 28, fontFamily: FONTS.bold },
+  subtitle: { fontSize: 20, lineHeight: 32, fontFamily: FONTS.bold },
   section: { fontSize: 17, lineHeight: 24, fontFamily: FONTS.bold },
   body: { fontSize: 15, lineHeight: 22, fontFamily: FONTS.regular },
   label: { fontSize: 15, lineHeight: 22, fontFamily: FONTS.medium },

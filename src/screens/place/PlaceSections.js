@@ -29,13 +29,14 @@ export default function PlaceSections({ place }) {
       )}
       <PlaceActions place={place} />
       {place.announcements.map(({ id, title, body }) => (
-        <Banner key={id} icon="bullhorn-outline" title={title} message={body} />
+        <Banner key={id} icon="bullhorn-outline" title={title} message={body} isMemberText />
       ))}
       {place.offers.map(({ id, title, validTo }) => (
         <Banner
           key={id}
           tone="success"
           icon="tag-outline"
+          isMemberText
           title={title}
           message={t('placeDetail.offerUntil', { date: formatDate(validTo, 'dayMonth') })}
         />

@@ -7,7 +7,7 @@ import ReviewPhotos from './ReviewPhotos.js';
 import { useContentActions } from './useContentActions.js';
 
 /** A review with its photos and its menu: edit and delete for the author, else flag and block. */
-export default function ReviewItem({ review, header }) {
+export default function ReviewItem({ review, header, footer }) {
   const { t } = useTranslation();
   const { listReviewActions } = useContentActions();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -17,6 +17,7 @@ export default function ReviewItem({ review, header }) {
       <ReviewCard
         review={review}
         header={header}
+        footer={footer}
         actions={
           <IconButton
             icon="dots-vertical"
