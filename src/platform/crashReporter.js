@@ -1,4 +1,3 @@
-/* global ErrorUtils */
 import {
   deleteUnsentReports,
   getCrashlytics,

@@ -1,4 +1,4 @@
-import { deleteUnregisteredAccount, revokeQueuedAppleTokens } from './accountDeletion.js';
+import { deleteUnregisteredAccount, revokeAppleTokens } from './accountDeletion.js';
 
 const UNREGISTERED_LIFETIME_MILLISECONDS = 24 * 60 * 60 * 1000;
 
@@ -14,5 +14,7 @@ export async function deleteExpiredCredentials(dependencies) {
   do {
     wasDeleted = await deleteUnregisteredAccount(dependencies, createdBefore);
   } while (wasDeleted);
-  await revokeQueuedAppleTokens(dependencies);
+
+  const revocations = await database.queryRows('SELECT refresh_token FROM apple_token_revocations');
+  await revokeAppleTokens(dependencies, revocations);
 }

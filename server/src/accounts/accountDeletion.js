@@ -24,47 +24,53 @@ const ERASURE_STATEMENTS = [
   `DELETE FROM certificates WHERE user_id = $1 AND status <> 'verified'`,
   `UPDATE certificates SET decision_reason = NULL WHERE user_id = $1`,
   `DELETE FROM media WHERE user_id = $1`,
-  `INSERT INTO apple_token_revocations (refresh_token)
-   SELECT refresh_token FROM identities WHERE user_id = $1 AND refresh_token IS NOT NULL
-   ON CONFLICT DO NOTHING`,
   `DELETE FROM users WHERE id = $1`,
 ];
 
-/** The caller has locked the user's row, which keeps new rows from referring to it. */
+const QUEUE_APPLE_TOKENS = `INSERT INTO apple_token_revocations (refresh_token)
+  SELECT refresh_token FROM identities WHERE user_id = $1 AND refresh_token IS NOT NULL
+  ON CONFLICT DO NOTHING RETURNING refresh_token`;
+
+/**
+ * Returns the rows that it added to apple_token_revocations. The caller has locked the user's row,
+ * which keeps new rows from referring to it.
+ */
 async function eraseUser(transaction, { id, email }) {
   await transaction.queryRows(LOCK_PLACES, [id]);
+  const revocations = await transaction.queryRows(QUEUE_APPLE_TOKENS, [id]);
   for (const statement of ERASURE_STATEMENTS) await transaction.queryRows(statement, [id]);
   if (email) await deleteCodes(transaction, email);
   await deleteRateLimits(transaction, email ? [id, email] : [id]);
+  return revocations;
 }
 
 /** A failure is logged and not thrown: the token stays queued for the next clean-up. */
-export async function revokeQueuedAppleTokens({ database, identityProviders, logger }) {
+export async function revokeAppleTokens({ database, identityProviders, logger }, revocations) {
   if (!identityProviders.apple) return;
-  try {
-    const rows = await database.queryRows('SELECT refresh_token FROM apple_token_revocations');
-    for (const { refreshToken } of rows) {
+  for (const { refreshToken } of revocations) {
+    try {
       await identityProviders.apple.revokeToken(refreshToken);
       await database.queryRows('DELETE FROM apple_token_revocations WHERE refresh_token = $1', [
         refreshToken,
       ]);
+    } catch (error) {
+      logger.error({ err: error }, 'Revoking an Apple token failed');
     }
-  } catch (error) {
-    logger.error({ err: error }, 'Revoking an Apple token failed');
   }
 }
 
 /** Deletes the user that `lockUser(transaction)` returns. Resolves to whether there was one. */
 async function deleteLockedUser(dependencies, lockUser) {
-  const user = await dependencies.database.runTransaction(async (transaction) => {
-    const lockedUser = await lockUser(transaction);
-    if (lockedUser) await eraseUser(transaction, lockedUser);
-    return lockedUser;
+  const revocations = await dependencies.database.runTransaction(async (transaction) => {
+    const user = await lockUser(transaction);
+    return user && eraseUser(transaction, user);
   });
-  if (user) {
-    await Promise.all([deleteQueuedFiles(dependencies), revokeQueuedAppleTokens(dependencies)]);
-  }
-  return user !== null;
+  if (!revocations) return false;
+  await Promise.all([
+    deleteQueuedFiles(dependencies),
+    revokeAppleTokens(dependencies, revocations),
+  ]);
+  return true;
 }
 
 export function deleteAccount(dependencies, userId) {

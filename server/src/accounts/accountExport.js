@@ -45,7 +45,10 @@ const SECTION_QUERIES = {
     `issuer, valid_until, image_key, ${DECISION_COLUMNS}`,
   ),
   ownedPlaces: 'SELECT id, name, address, city FROM places WHERE owner_id = $1',
-  scans: selectOwn('scans', 'barcode, product_name, ingredients_text, items, created_at'),
+  scans: selectOwn(
+    'scans',
+    'barcode, product_name, source, ingredients_text, items, notes, created_at',
+  ),
   scanCounts: selectOwn('scan_counts', 'date, scan_count'),
   productSubmissions: selectOwn(
     'product_submissions',
@@ -54,7 +57,7 @@ const SECTION_QUERIES = {
   recentRequests: selectOwn('idempotency_keys', 'operation, resource_id, created_at'),
   decisionsAboutMe: selectWithPlace(
     'moderation_decisions',
-    'action, reason, created_at',
+    'action, item_label, reason, created_at',
     'subject_user_id',
   ),
   // The reason is left out, because it is about another member.

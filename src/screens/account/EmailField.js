@@ -10,6 +10,7 @@ export default function EmailField({ control, ...props }) {
       name="email"
       rules={{ validate: (value) => parseEmail(value) !== null || t('errors.invalid_email') }}
       label={t('signIn.emailLabel')}
+      placeholder={t('signIn.emailExample')}
       isLeftToRight
       inputMode="email"
       autoComplete="email"

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseEmail } from '../../../domain/account.js';
 import Button from '../../components/Button.js';
+import Column from '../../components/Column.js';
 import ErrorBanner from '../../components/ErrorBanner.js';
 import { useHasSessionExpired } from '../../stores/sessionStore.js';
 import EmailField from './EmailField.js';
@@ -22,21 +23,20 @@ export default function EmailStep({ signIn }) {
       icon={hasExpired ? 'lock-clock' : 'account-heart'}
       title={t('signIn.title')}
       message={hasExpired ? t('signIn.expired') : t('signIn.intro')}
-      footer={
-        <>
-          <ErrorBanner error={linkRequest.error} onRetry={linkRequest.retry} />
-          <Button
-            label={t('signIn.sendLink')}
-            isLoading={linkRequest.isPending}
-            onPress={sendLink}
-          />
-        </>
-      }
     >
       <EmailField control={control} hint={t('signIn.emailHint')} onSubmitEditing={sendLink} />
+      <Column gap="sm">
+        <ErrorBanner error={linkRequest.error} />
+        <Button
+          icon="email-outline"
+          label={t('signIn.sendLink')}
+          isLoading={linkRequest.isPending}
+          onPress={sendLink}
+        />
+        <Button variant="text" label={t('signIn.haveCode')} onPress={enterCode} />
+      </Column>
       <ProviderButtons providerSignIn={providerSignIn} />
       <PrivacyPromises />
-      <Button variant="text" label={t('signIn.haveCode')} onPress={enterCode} />
     </SignInFrame>
   );
 }

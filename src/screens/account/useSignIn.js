@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -54,7 +54,9 @@ export function useSignIn() {
     if (!navigation.isFocused()) return;
     const pendingAction = takePendingAction();
     // The open screens and the pending action hold the previous member's input.
-    if (hasMemberChangedRef.current) return navigation.popToTop();
+    if (hasMemberChangedRef.current) {
+      return navigation.dispatch({ ...StackActions.popToTop(), discardsChanges: true });
+    }
     navigation.goBack();
     pendingAction?.();
   }
