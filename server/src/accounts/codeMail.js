@@ -1,4 +1,4 @@
-import { getTexts } from '../locales/translate.js';
+import { getTexts } from '../translations/translate.js';
 import { html } from '../pages/html.js';
 
 // Mail clients drop style sheets, and a remote image would report that the mail was opened.

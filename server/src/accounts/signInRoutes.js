@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { getAcceptedLanguage } from '../locales/translate.js';
+import { getAcceptedLanguage } from '../translations/translate.js';
 import { createAttemptCounter, createCodeSender } from './emailCodes.js';
 import { revokeSession } from './sessions.js';
 import { signInWithCode, signInWithProvider } from './signIn.js';

@@ -1,5 +1,5 @@
 import { UI_LANGUAGES } from '../../../domain/languages.js';
-import { getAcceptedLanguage, getTexts } from '../locales/translate.js';
+import { getAcceptedLanguage, getTexts } from '../translations/translate.js';
 import { html } from './html.js';
 
 /** Returns the texts in the language of `?lang=`, or else of the browser. */

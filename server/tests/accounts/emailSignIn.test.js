@@ -8,7 +8,7 @@ import {
   MAILS_PER_ADDRESS,
   MAILS_PER_CLIENT,
 } from '../../src/accounts/emailCodes.js';
-import { getTexts } from '../../src/locales/translate.js';
+import { getTexts } from '../../src/translations/translate.js';
 import { requestSignInCode } from '../support/fixtures/accounts.js';
 import { createTestUser } from '../support/fixtures/users.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';

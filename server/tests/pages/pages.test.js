@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { UI_LANGUAGES } from '../../../domain/languages.js';
-import { getTexts } from '../../src/locales/translate.js';
+import { getTexts } from '../../src/translations/translate.js';
 import { readMailedCode, requestSignInCode } from '../support/fixtures/accounts.js';
 import { createTestPlace } from '../support/fixtures/places.js';
 import { createTestUser } from '../support/fixtures/users.js';
