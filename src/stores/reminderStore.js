@@ -26,7 +26,10 @@ export function updateReminder(prayer, changes) {
 }
 
 export function refreshReminders() {
-  useReminderStatusStore.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
+  useReminderStatusStore.setState(({ refreshCount }) => ({
+    refreshCount: refreshCount + 1,
+    hasSchedulingFailed: false,
+  }));
 }
 
 export function setPermissionStatus(status) {

@@ -38,7 +38,7 @@ function CorrectionRow({ title, subtitle, value, limit, onChange }) {
 /** The minute adjustments and the Hijri correction, each beside its effect on `date`. */
 export default function CorrectionsSection({ date }) {
   const { t } = useTranslation();
-  const { formatTime, formatHijriDate } = usePrayerFormat();
+  const { formatColumnName, formatTime, formatHijriDate } = usePrayerFormat();
   const { adjustments, hijriCorrection } = usePrayerSettings();
   const times = useDayTimes(date);
   return (
@@ -51,7 +51,7 @@ export default function CorrectionsSection({ date }) {
           {TIME_NAMES.map((name) => (
             <CorrectionRow
               key={name}
-              title={t(`prayerName.${name}`)}
+              title={formatColumnName(name)}
               subtitle={formatTime(times[name])}
               value={adjustments[name] ?? 0}
               limit={MAXIMUM_ADJUSTMENT_MINUTES}

@@ -1,11 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../components/ThemeContext.js';
-import { DARK_THEME, FONTS } from '../../utils/theme.js';
+import { DARK_THEME } from '../../utils/theme.js';
 
 const RADIUS = 150;
-const CARDINAL_POINTS = ['north', 'east', 'south', 'west'];
 
 function createTickPathData(stepDegrees, length) {
   return Array.from({ length: 360 / stepDegrees }, (_, index) => {
@@ -21,7 +19,6 @@ const MAJOR_TICKS = createTickPathData(30, 12);
 
 /** A north-up dial with the needle and the Kaaba at `bearing`. Turning it does not redraw it. */
 export default memo(function DialFace({ bearing, size, isAligned }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const highlightColor = isAligned ? colors.accent : colors.onHeader;
   return (
@@ -36,19 +33,6 @@ export default memo(function DialFace({ bearing, size, isAligned }) {
       />
       <Path d={MINOR_TICKS} stroke={colors.onHeader} strokeOpacity={0.45} />
       <Path d={MAJOR_TICKS} stroke={colors.onHeader} strokeWidth={2} />
-      {CARDINAL_POINTS.map((point, index) => (
-        <G key={point} transform={`rotate(${index * 90})`}>
-          <Text
-            y={-104}
-            textAnchor="middle"
-            fontFamily={FONTS.bold}
-            fontSize={17}
-            fill={point === 'north' ? colors.sun : colors.onHeader}
-          >
-            {t(`qibla.point.${point}`)}
-          </Text>
-        </G>
-      ))}
       <G transform={`rotate(${bearing})`}>
         <Path d="M0 -108L14 0H-14z" fill={colors.accent} />
         <Path d="M0 52L13 0H-13z" fill={colors.onHeader} fillOpacity={0.35} />

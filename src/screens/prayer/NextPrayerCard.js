@@ -8,7 +8,7 @@ import Row from '../../components/Row.js';
 import { useTheme } from '../../components/ThemeContext.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { openTab } from '../../navigation/navigationRef.js';
-import { isolateLeftToRight, joinDetails } from '../../utils/format.js';
+import { joinDetails } from '../../utils/format.js';
 import { isFriday } from '../../utils/prayerSchedule.js';
 import { PRAYERS } from '../../utils/prayerTimes.js';
 import { RADIUS, SPACING } from '../../utils/theme.js';
@@ -86,7 +86,7 @@ export default function NextPrayerCard({ nearestMosque }) {
           <Column isFlexible>
             <AppText variant="label" color="onHeader">
               {t('place.jumuahAt', {
-                time: isolateLeftToRight(joinDetails(nearestMosque.jumuahTimes)),
+                time: joinDetails(nearestMosque.jumuahTimes),
               })}
             </AppText>
             <AppText variant="secondary" color="onHeaderSecondary" numberOfLines={1}>

@@ -35,7 +35,13 @@ export default function PrayerRow({ name, time, note, isNext = false, reminder }
       >
         <Icon name={TIME_ICONS[name]} color={textColor} />
         <Column isFlexible>
-          <AppText variant="label" weight={isNext ? 'bold' : 'medium'} color={textColor}>
+          <AppText
+            variant="label"
+            weight={isNext ? 'bold' : 'medium'}
+            color={textColor}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {title}
           </AppText>
           {subtitle ? (
@@ -76,11 +82,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: 10,
     minHeight: 54,
     paddingVertical: SPACING.xs,
     paddingStart: SPACING.md,
-    paddingEnd: SPACING.sm,
+    paddingEnd: SPACING.xs,
   },
   spacer: { width: TOUCH_TARGET },
 });

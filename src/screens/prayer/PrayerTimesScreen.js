@@ -21,8 +21,10 @@ import ReminderBanner from './ReminderBanner.js';
 import SunArc from './SunArc.js';
 import { usePrayerFormat } from './usePrayerFormat.js';
 import { usePrayerSchedule } from './usePrayerSchedule.js';
+import { useReminders } from './useReminders.js';
 
 const RELATIVE_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+const ARC_TEXT_PROPS = { color: 'onHeader', isCentered: true, maxFontSizeMultiplier: 1.1 };
 
 export default function PrayerTimesScreen({ navigation }) {
   const { t } = useTranslation();
@@ -31,6 +33,7 @@ export default function PrayerTimesScreen({ navigation }) {
   const location = useUserLocation();
   const { method } = usePrayerSettings();
   const { today, nextEvent } = usePrayerSchedule();
+  const { isDenied } = useReminders();
   // Null follows today across midnight.
   const [selectedDate, setSelectedDate] = useState(null);
   const date = selectedDate ?? today;
@@ -66,15 +69,17 @@ export default function PrayerTimesScreen({ navigation }) {
     >
       <SunArc date={date}>
         {date === today ? (
-          <Countdown
-            time={nextEvent.time}
-            subject={t(`prayerName.${nextEvent.prayer}`)}
-            variant="label"
-            weight="bold"
-            color="onHeader"
-            isCentered
-            maxFontSizeMultiplier={1.1}
-          />
+          <Column accessible>
+            <AppText variant="section" {...ARC_TEXT_PROPS}>
+              {t(`prayerName.${nextEvent.prayer}`)}
+            </AppText>
+            <Countdown
+              time={nextEvent.time}
+              variant="secondary"
+              weight="medium"
+              {...ARC_TEXT_PROPS}
+            />
+          </Column>
         ) : (
           <Chip
             icon="calendar-today"
@@ -99,12 +104,17 @@ export default function PrayerTimesScreen({ navigation }) {
 
   return (
     <Screen header={header} isHeaderScrolling>
-      <ReminderBanner />
+      {/* A refusal is the user's own choice, so its notice does not push the times down. */}
+      {!isDenied && <ReminderBanner />}
       <Column gap="sm">
         <PrayerDayCard date={date} isToday={date === today} nextEvent={nextEvent} />
-        <AppText variant="badge" weight="regular" color="textSecondary" isCentered>
-          {t('reminder.hint')}
-        </AppText>
+        {isDenied ? (
+          <ReminderBanner />
+        ) : (
+          <AppText variant="badge" weight="regular" color="textSecondary" isCentered>
+            {t('reminder.hint')}
+          </AppText>
+        )}
       </Column>
       <ListCard>
         <ListRow

@@ -3,6 +3,7 @@ import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../components/ThemeContext.js';
 import { SPACING } from '../../utils/theme.js';
+import CardinalPoints from './CardinalPoints.js';
 import DialFace from './DialFace.js';
 
 const MAXIMUM_SIZE = 380;
@@ -34,6 +35,7 @@ export default function QiblaDial({ bearing, reading }) {
         <Path d="M0 0h20L10 14z" fill={isAligned ? colors.accent : colors.onHeader} />
       </Svg>
       <Animated.View testID="qibla-dial" style={{ transform: [{ rotate: rotation }] }}>
+        <CardinalPoints size={size} isUpright={!reading} />
         <DialFace bearing={bearing} size={size} isAligned={isAligned} />
       </Animated.View>
     </View>

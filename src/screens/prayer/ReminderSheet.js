@@ -16,7 +16,7 @@ import ReminderBanner from './ReminderBanner.js';
 import { usePrayerFormat } from './usePrayerFormat.js';
 import { useReminders } from './useReminders.js';
 
-const COMMON_OFFSETS = [0, 5, 10, 15, 20, 30];
+const COMMON_OFFSETS = [0, 5, 10, 15, 30];
 
 /** The reminder of one `prayer`. Its `time` on the shown day serves as the example. */
 export default function ReminderSheet({ prayer, time, onClose }) {
@@ -26,7 +26,12 @@ export default function ReminderSheet({ prayer, time, onClose }) {
   const { isDenied, getReminder, setReminderEnabled } = useReminders();
   const { isOn, offsetMin } = getReminder(prayer);
   const prayerName = t(`prayerName.${prayer}`);
-  const setOffset = (minutes) => updateReminder(prayer, { offsetMin: minutes });
+
+  function setOffset(minutes) {
+    updateReminder(prayer, { offsetMin: minutes });
+    // Whoever picks a time expects the reminder.
+    if (!isOn && !isDenied) setReminderEnabled(prayer, true);
+  }
 
   return (
     <Sheet title={t('reminder.forPrayer', { prayer: prayerName })} isVisible onClose={onClose}>

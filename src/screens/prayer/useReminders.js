@@ -44,7 +44,7 @@ export function useReminders() {
   async function setReminderEnabled(prayer, enabled) {
     if (enabled && permissionStatus !== 'granted' && !(await requestPermission())) return;
     updateReminder(prayer, { enabled });
-    if (enabled) await offerExactAlarms();
+    if (enabled) offerExactAlarms();
   }
 
   return {
