@@ -10,25 +10,22 @@ jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
 }));
-jest.mock('expo-notifications', () => {
-  // The preset imitates Expo Go, where the import warns about push notifications and must not throw.
-  const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const actualModule = jest.requireActual('expo-notifications');
-  warnSpy.mockRestore();
-  return {
-    ...actualModule,
-    addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
-    cancelScheduledNotificationAsync: jest.fn(),
-    clearLastNotificationResponse: jest.fn(),
-    getAllScheduledNotificationsAsync: jest.fn(),
-    getLastNotificationResponse: jest.fn(),
-    getPermissionsAsync: jest.fn(),
-    requestPermissionsAsync: jest.fn(),
-    scheduleNotificationAsync: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
-    setNotificationHandler: jest.fn(),
-  };
-});
+// The Android preset lacks this package's native modules, so its enums are repeated here.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  AndroidNotificationVisibility: { PRIVATE: 2 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const IS_ANDROID = Platform.OS === 'android';
 const REMINDER = {
