@@ -11,6 +11,9 @@ export const TIME_NAMES_BY_KIND = {
 export const TIMETABLE_KINDS = Object.keys(TIME_NAMES_BY_KIND);
 export const FRIDAY_INDEX = 4;
 
+/** How long before a timetable ends its mosque is told so. */
+export const TIMETABLE_NOTICE_DAY_COUNT = 14;
+
 export const TIMETABLE_LIMITS = {
   fileBytes: 1024 * 1024,
   expandedBytes: 8 * 1024 * 1024,

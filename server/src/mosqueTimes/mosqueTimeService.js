@@ -2,6 +2,7 @@ import { TIMETABLE_KINDS } from '../../../domain/mosqueTimes.js';
 import { getLocalTime } from '../../../domain/timeZones.js';
 import { assertPlaceEditor, isModerator } from '../accounts/authorization.js';
 import { UnprocessableError } from '../errors.js';
+import { recordDecision } from '../moderation/decisionLog.js';
 import { getPlace, lockPlace } from '../places/placeQueries.js';
 import { assertCurrentVersion, editPlace } from '../places/placeWrites.js';
 import { parseTimetable } from './import/parseTimetable.js';
@@ -43,6 +44,10 @@ function editMosque(database, access, version, saveChanges) {
     assertCurrentVersion(place, version);
     await saveChanges(transaction, place);
     await editPlace(transaction, place, {}, access.now);
+    if (place.ownerId !== access.user.id) {
+      const decision = { moderatorId: access.user.id, action: 'edit_place', reason: '' };
+      await recordDecision(transaction, { ...decision, placeId: place.id, now: access.now });
+    }
     return { version: version + 1 };
   });
 }

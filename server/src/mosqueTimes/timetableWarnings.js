@@ -9,6 +9,8 @@ const WARNING_TYPES = ['hour_early', 'hour_late', 'other_location', 'unusual_tim
 const SOLAR_TIME_NAMES = ['sunrise', 'dhuhr', 'maghrib'];
 const SPIKE_MINUTES = 8;
 const MAXIMUM_OTHER_LOCATION_SHARE = 0.25;
+const PRECAUTION_MINUTES = 8;
+const MINIMUM_PATTERN_DAY_COUNT = 7;
 const HOUR_MINUTES = 60;
 
 function shiftDay(day, kind, shiftMinutes) {
@@ -51,14 +53,14 @@ function createReference(day, place, kind) {
   const winterNoon = new Date(`${day.date.slice(0, 4)}-01-01T12:00Z`);
   const winterOffset = getLocalTime(winterNoon, place.timeZone).minuteOfDay - 12 * HOUR_MINUTES;
   const isSummerTime = sun.utcOffset > winterOffset;
-  return { day, kind, ranges, isSummerTime, utcOffset: sun.utcOffset };
+  return { day, kind, sun, ranges, isSummerTime };
 }
 
-function inspectDay({ day, kind, ranges, utcOffset }, shiftMinutes) {
+function inspectDay({ day, kind, sun, ranges }, shiftMinutes) {
   const correctedDay = shiftDay(day, kind, shiftMinutes);
   const outliers = listOutliers(correctedDay, ranges);
   const isOtherLocation = outliers.some((name) => SOLAR_TIME_NAMES.includes(name));
-  return { correctedDay, shiftMinutes, outliers, isOtherLocation, utcOffset };
+  return { correctedDay, shiftMinutes, outliers, isOtherLocation, sun };
 }
 
 /** Another city's table is an hour off in some season by chance, and no correction repairs it. */
@@ -78,7 +80,7 @@ function listSpikes(inspections, index) {
   return TIME_NAMES_BY_KIND.start.filter((name) => {
     if (!neighbourhood.every(({ correctedDay }) => correctedDay[name])) return false;
     const [before, minutes, after] = neighbourhood.map(
-      ({ correctedDay, utcOffset }) => toDayMinutes(name, correctedDay[name]) - utcOffset,
+      ({ correctedDay, sun }) => toDayMinutes(name, correctedDay[name]) - sun.utcOffset,
     );
     return (
       minutes > Math.max(before, after) + SPIKE_MINUTES ||
@@ -87,9 +89,20 @@ function listSpikes(inspections, index) {
   });
 }
 
+/** Iqama times that leave no time after the start of Dhuhr and Asr, day after day, are starts. */
+function resemblesStartTimes(inspections) {
+  const isAtStart = ({ correctedDay, sun }) => {
+    const isNear = (name, minutes) =>
+      correctedDay[name] &&
+      Math.abs(toDayMinutes(name, correctedDay[name]) - minutes) <= PRECAUTION_MINUTES;
+    return isNear('dhuhr', sun.noon) && (isNear('asr', sun.earlyAsr) || isNear('asr', sun.lateAsr));
+  };
+  return inspections.length >= MINIMUM_PATTERN_DAY_COUNT && inspections.every(isAtStart);
+}
+
 /** Returns the names of the affected times for each type of warning that one day has. */
-function classifyDay({ shiftMinutes, outliers, isOtherLocation }, spikes) {
-  const prayers = [...outliers, ...spikes];
+function classifyDay({ shiftMinutes, outliers, isOtherLocation }, unusualNames) {
+  const prayers = [...outliers, ...unusualNames];
   return {
     ...(shiftMinutes > 0 && { hour_early: [] }),
     ...(shiftMinutes < 0 && { hour_late: [] }),
@@ -117,8 +130,10 @@ function summarizeWarning(type, days, findings) {
  */
 export function checkTimetable(days, place, kind) {
   const inspections = inspectDays(days, place, kind);
+  const mistakenIqamas =
+    kind === 'iqama' && resemblesStartTimes(inspections) ? ['dhuhr', 'asr'] : [];
   const findings = inspections.map((inspection, index) =>
-    classifyDay(inspection, kind === 'start' ? listSpikes(inspections, index) : []),
+    classifyDay(inspection, kind === 'start' ? listSpikes(inspections, index) : mistakenIqamas),
   );
   const warnings = WARNING_TYPES.map((type) => summarizeWarning(type, days, findings));
   const hasCorrection = inspections.some(({ shiftMinutes }) => shiftMinutes !== 0);

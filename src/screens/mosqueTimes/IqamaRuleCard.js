@@ -17,17 +17,11 @@ import { useNow } from '../../hooks/useNow.js';
 import { usePrayerSettings } from '../../hooks/usePrayerSettings.js';
 import { parseTypedTime } from '../../utils/format.js';
 import { SPACING } from '../../utils/theme.js';
+import { TIME_ICONS } from '../prayer/timeIcons.js';
 import { computeClockTimes } from './mosqueDay.js';
 import PrayerTimeField from './PrayerTimeField.js';
 
 const MODES = ['none', 'time', 'minutesAfter'];
-const PRAYER_ICONS = {
-  fajr: 'weather-night',
-  dhuhr: 'white-balance-sunny',
-  asr: 'weather-partly-cloudy',
-  maghrib: 'weather-sunset-down',
-  isha: 'moon-waning-crescent',
-};
 
 /** Returns today's start of `prayer`, and the iqama that `rule` gives for it. */
 function useRuleOutcome(place, prayer, rule) {
@@ -61,7 +55,7 @@ export default function IqamaRuleCard({ control, place, prayer }) {
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<IconTile icon={PRAYER_ICONS[prayer]} size={40} />}
+        leading={<IconTile icon={TIME_ICONS[prayer]} size={40} />}
         title={name}
         subtitle={start && t(`mosqueTimes.iqama.start.${start.source}`, { time: start.time })}
       />
@@ -91,7 +85,8 @@ export default function IqamaRuleCard({ control, place, prayer }) {
             valueLabel={t('unit.minutes', { value: minutesAfter.value })}
             min={0}
             max={TIMETABLE_LIMITS.iqamaMinutesAfter}
-            step={5}
+            // Maghrib follows its start within a few minutes.
+            step={prayer === 'maghrib' ? 1 : 5}
             onChange={minutesAfter.onChange}
           />
         </Row>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { addDays } from '../../../domain/calendarDate.js';
-import { IQAMA_PRAYERS } from '../../../domain/mosqueTimes.js';
+import { IQAMA_PRAYERS, TIMETABLE_NOTICE_DAY_COUNT } from '../../../domain/mosqueTimes.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import IconTile from '../../components/IconTile.js';
@@ -15,8 +15,6 @@ import CoverageCard from './CoverageCard.js';
 import MosqueHeader from './MosqueHeader.js';
 import MosqueTimesSection from './MosqueTimesSection.js';
 import { useTimetableMonth } from './useTimetableMonth.js';
-
-const ENDING_SOON_DAY_COUNT = 14;
 
 export default function ManageMosqueTimesScreen({ navigation, route }) {
   const { placeId } = route.params;
@@ -38,7 +36,8 @@ export default function ManageMosqueTimesScreen({ navigation, route }) {
   function renderOverview(timetable) {
     const { month, today, jumuahTimes, coverage } = timetable;
     const { publishedUntil } = coverage.start;
-    const isEndingSoon = publishedUntil && publishedUntil < addDays(today, ENDING_SOON_DAY_COUNT);
+    const isEndingSoon =
+      publishedUntil && publishedUntil <= addDays(today, TIMETABLE_NOTICE_DAY_COUNT);
     return (
       <>
         {isEndingSoon && <Banner tone="warning" message={t('mosqueTimes.hub.endingSoon')} />}

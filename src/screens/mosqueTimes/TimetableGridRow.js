@@ -53,6 +53,7 @@ export default function TimetableGridRow({ day, names, isToday, isFlagged, onPre
           <View key={name} style={styles.time}>
             <AppText
               {...textProps}
+              variant="badge"
               weight={isToday ? 'bold' : 'regular'}
               numberOfLines={1}
               adjustsFontSizeToFit

@@ -3,12 +3,6 @@ import { isWeekdayWord, parseDateCell, parseMonthCell, parseYearCell } from './d
 import { hasMostly } from './tables.js';
 import { findMonth, hasRoleWord, listWords } from './vocabulary.js';
 
-// A column with full dates is preferred to one without years, and that to one of day numbers.
-const DATE_PREDICATES = [
-  (value) => parseDateCell(value)?.year !== undefined,
-  (value) => parseDateCell(value)?.month !== undefined,
-];
-
 function isWeekdayCell(value) {
   return !/\d/.test(value) && listWords(value).length > 0 && listWords(value).every(isWeekdayWord);
 }
@@ -65,46 +59,51 @@ function createColumnReader(dayColumn, { monthColumn, yearColumn }) {
   return { index: dayColumn.index, readParts };
 }
 
-function findDateReader(table, columns) {
+/** A column with full dates is preferred to one without years, and that to one of day numbers. */
+function findDateReader(table, allColumns) {
+  // Without its year, only the heading tells a Hijri date from a Gregorian one.
+  const columns = allColumns.filter(
+    ({ heading }) => !hasRoleWord(heading, 'hijri') && !hasRoleWord(heading, 'ramadan'),
+  );
   const findHeaded = (role) =>
     columns.find((column) => hasRoleWord(column.heading, role) && !hasDateHeading(column));
   const partColumns = { monthColumn: findHeaded('month'), yearColumn: findHeaded('year') };
-  const select = (candidates, predicate) =>
-    selectDateColumn(
-      table,
-      candidates.filter((column) => hasMostly(column, predicate)),
-    );
 
-  for (const predicate of DATE_PREDICATES) {
-    const column = select(columns, predicate);
-    if (column) return createColumnReader(column, partColumns);
+  function findReader(candidates, field) {
+    const hasField = (value) => parseDateCell(value)?.[field] !== undefined;
+    const matches = candidates.filter((column) => hasMostly(column, hasField));
+    return matches.length > 0
+      ? createColumnReader(selectDateColumn(table, matches), partColumns)
+      : null;
   }
-  const joinedReader = table.header ? null : createJoinedReader(columns);
-  if (joinedReader) return joinedReader;
-  const dayCandidates = columns.filter((column) => !Object.values(partColumns).includes(column));
-  const dayColumn = select(dayCandidates, parseDateCell);
-  return dayColumn && createColumnReader(dayColumn, partColumns);
+
+  // Numbers under another heading, such as 'Rajab' or 'No.', are not days of the month.
+  const dayColumns = columns.filter((column) => !column.heading || hasDateHeading(column));
+  return (
+    findReader(allColumns, 'year') ??
+    findReader(columns, 'month') ??
+    (table.header ? null : createJoinedReader(columns)) ??
+    findReader(dayColumns, 'day')
+  );
+}
+
+function createMissingDatesError({ timeRows: [firstRow] }, columns) {
+  const column = columns.find(({ heading }) => !heading || hasRoleWord(heading, 'date'));
+  const cell = column && locateCell(firstRow, column.index);
+  if (cell?.value && !hasRoleWord(column.heading, 'hijri')) return createInvalidDateError(cell);
+  return createTimetableError('timetable_missing_dates', 'the table has no Gregorian dates', {
+    sheet: firstRow.sheet,
+    row: firstRow.number,
+  });
 }
 
 /**
- * Returns `{ index, readParts }` for the table's dates. `readParts(row)`, called in row order,
+ * Returns `{ index, readParts }` for the dates in `columns`. `readParts(row)`, called in row order,
  * gives the row's DateParts or null.
  */
-export function createDateReader(table, otherColumns) {
-  const columns = otherColumns.filter(
-    ({ heading }) => !hasRoleWord(heading, 'hijri') && !hasRoleWord(heading, 'ramadan'),
-  );
+export function createDateReader(table, columns) {
   const reader = findDateReader(table, columns);
-  if (!reader) {
-    const column = columns.find(hasDateHeading) ?? columns[0];
-    const [firstRow] = table.timeRows;
-    throw column?.values.length > 0
-      ? createInvalidDateError(locateCell(firstRow, column.index))
-      : createTimetableError('timetable_missing_dates', 'the table has no Gregorian dates', {
-          sheet: firstRow.sheet,
-          row: firstRow.number,
-        });
-  }
+  if (!reader) throw createMissingDatesError(table, columns);
 
   const weekdayColumn = columns.find(
     (column) => hasMostly(column, isWeekdayCell) && !hasMostly(column, parseMonthCell),

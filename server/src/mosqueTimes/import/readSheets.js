@@ -9,8 +9,9 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 const DELIMITERS = [';', '\t', ',', '|'];
 const LINE_ENDS = ['\r\n', '\n', '\r'];
 const SAMPLE_LINE_COUNT = 60;
-// No heading, date or time is longer, and notes are not read.
+// No heading, date or time is longer, nor any line of them, and notes are not read.
 const CELL_LENGTH = 120;
+const LINE_LENGTH = 1000;
 const ARABIC_DIGIT = /[٠-٩۰-۹]/g;
 // A space that separates cells: not the one before 'PM' or 'Uhr', nor the one inside 'Al Fajr'.
 const CELL_SPACE = /(?<!\b[ae]l) (?!(?:[ap]\.?m\.?|ص|م|uhr|uur)(?: |$))/i;
@@ -27,7 +28,7 @@ function cleanText(text) {
 
 /** Everything before the first time or prayer name is one cell, as a date may hold spaces. */
 function splitAtSpaces(line) {
-  const words = cleanText(line.replace(/[",;]/g, ' ')).split(CELL_SPACE);
+  const words = cleanText(line.slice(0, LINE_LENGTH).replace(/[",;]/g, ' ')).split(CELL_SPACE);
   // 'Cuma' is also the weekday in a date.
   const isHeading = (word) => (findPrayer(word)?.prayer ?? 'jumuah') !== 'jumuah';
   const index = words.findIndex((word) => isTimeCell(word) || isHeading(word));
@@ -36,7 +37,7 @@ function splitAtSpaces(line) {
 
 /** Returns the delimiter that sets the most times apart, or null when spaces do. */
 function findDelimiter(lines) {
-  const sample = lines.slice(0, SAMPLE_LINE_COUNT).map((line) => line.slice(0, 1000));
+  const sample = lines.slice(0, SAMPLE_LINE_COUNT).map((line) => line.slice(0, LINE_LENGTH));
   const countTimes = (splitLine) =>
     sample.flatMap(splitLine).filter((cell) => isTimeCell(cleanText(cell.replaceAll('"', ''))))
       .length;
@@ -88,7 +89,9 @@ export async function readSheets(buffer) {
     records
       .map((cells, index) => {
         assertWithinLimit('columnCount', cells.length);
-        const cleanCells = cells.map((cell) => cell && cleanText(cell).slice(0, CELL_LENGTH));
+        const cleanCells = cells.map(
+          (cell) => cell && cleanText(cell.trim().slice(0, CELL_LENGTH)),
+        );
         return { sheet: name, number: index + 1, cells: cleanCells };
       })
       .filter((row) => row.cells.some(Boolean)),

@@ -36,13 +36,22 @@ function unpackXmlParts(buffer) {
 
 /** read-excel-file allocates every row and column before a cell, however far away the cell is. */
 function assertGridSize(xml) {
-  assertWithinLimit('sheetCount', xml.match(SHEET_TAG)?.length ?? 0);
-  if (!xml.includes('sheetData')) return;
   for (const [, position] of xml.matchAll(POSITION_ATTRIBUTE)) {
     const [letters] = position.match(/^[A-Z]*/);
     const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
     assertWithinLimit('columnCount', column);
     assertWithinLimit('rowCount', Number(position.slice(letters.length)));
+  }
+}
+
+function assertWorkbookSize(parts) {
+  const xmlTexts = Object.values(parts).map(String);
+  const sheetCount = xmlTexts.join('').match(SHEET_TAG)?.length ?? 0;
+  assertWithinLimit('sheetCount', sheetCount);
+  for (const xml of xmlTexts.filter((text) => text.includes('sheetData'))) {
+    // A workbook can list one part as each of its sheets, which is then read that many times.
+    assertWithinLimit('expandedBytes', xml.length * sheetCount);
+    assertGridSize(xml);
   }
 }
 
@@ -63,7 +72,7 @@ function formatCell(value) {
 export async function readWorkbook(buffer) {
   try {
     const parts = unpackXmlParts(buffer);
-    for (const part of Object.values(parts)) assertGridSize(part.toString());
+    assertWorkbookSize(parts);
     // The reader has no limits of its own, so it gets an archive of the checked parts only.
     const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
     return sheets.map(({ sheet, data }) => ({
