@@ -62,7 +62,7 @@ export default function AttachmentField({ control, name, label, hint, acceptsPdf
           <ListRow
             leading={
               isPdf ? (
-                <IconTile icon="file-pdf-box" color="danger" size={PREVIEW_SIZE} />
+                <IconTile icon="file-pdf-box" size={PREVIEW_SIZE} />
               ) : (
                 <MediaImage source={{ uri: file.uri }} style={styles.preview} />
               )

@@ -11,9 +11,9 @@ function openPlaceScreen(route, place, user, options) {
 }
 
 describe('claiming a place', () => {
-  async function fillInClaim(place) {
+  async function fillInClaim(place, fileOverrides) {
     const services = await openPlaceScreen('ClaimPlace', place, await backend.createTestUser(), {
-      documentPicker: { files: [await backend.createTestPdf()] },
+      documentPicker: { files: [{ ...(await backend.createTestPdf()), ...fileOverrides }] },
     });
     await pressText('Manager');
     await pressText('Add a photo or PDF');
@@ -46,6 +46,13 @@ describe('claiming a place', () => {
     await backend.addMemberClaim(place, await backend.createTestUser());
     await pressText('Send claim');
     expect(await screen.findByText('Another claim is pending')).toBeOnTheScreen();
+  });
+
+  it('refuses a PDF of more than 8 MB without uploading it', async () => {
+    await fillInClaim(await backend.createTestPlace(), { size: 8 * 1024 * 1024 + 1 });
+    await pressText('Send claim');
+    expect(await screen.findByText(/A file can be up to 8 MB/)).toBeOnTheScreen();
+    expect(await backend.queryRows('SELECT key FROM media')).toEqual([]);
   });
 
   it('asks for the role and the proof', async () => {
@@ -85,7 +92,7 @@ describe('the owner dashboard', () => {
     await backend.addCertificate(place, { validUntil: '2027-01-20' });
     const imagePicker = { files: [await backend.createTestImage()] };
     await renderApp(backend, { user: owner, route: 'OwnerDashboard', imagePicker });
-    await pressText('Certificate expires on 20 January');
+    await pressText('Certificate expires on 20 Jan');
     await pressText('Send a new certificate');
     await pressText('Choose a date');
     await typeText('YYYY-MM-DD', '2028-01-20');

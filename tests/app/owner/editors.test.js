@@ -44,7 +44,7 @@ describe('hours', () => {
     await pressText('Thursday');
     await typeText('Closes', '10');
     await pressText('Save');
-    expect(await screen.findByText(/These hours overlap/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Friday · These hours overlap/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Friday/ })).toBeExpanded();
   });
 
@@ -90,11 +90,18 @@ it('removes an ended offer and keeps a scheduled one', async () => {
   await addOffer('Eid breakfast', '2027-03-10');
   await openEditor('EditOffers', ownership);
   await pressText('Autumn soup');
-  // Not pressLabel, which would wait for the handler, and so for the dialog's answer.
-  fireEvent.press(await screen.findByLabelText('Remove'));
+  await pressLabel('Remove');
   await pressText('Remove');
   await saveChanges();
   expect(await backend.queryRows('SELECT title FROM offers')).toEqual([{ title: 'Eid breakfast' }]);
+});
+
+it('refuses an offer whose first day is moved past its last', async () => {
+  await openEditor('EditOffers', await backend.createOwnedPlace());
+  await pressText('Add an offer');
+  await pressText('13 Jan 2027');
+  await typeText('YYYY-MM-DD', '2027-02-01');
+  expect(await screen.findByText('The last day can’t be before the first.')).toBeOnTheScreen();
 });
 
 it('publishes an announcement for a week from today', async () => {
@@ -110,7 +117,7 @@ it('publishes an announcement for a week from today', async () => {
 
 it('asks before leaving with unsaved changes', async () => {
   await openEditor('EditDetails', await backend.createOwnedPlace());
-  await typeText('Phone', '020 1234567');
+  await typeText('Phone number', '020 1234567');
   await pressLabel('Back');
   await pressText('Keep editing');
   expect(screen.getByDisplayValue('020 1234567')).toBeOnTheScreen();
@@ -120,18 +127,31 @@ it('starts from what the server holds, not from the copy that it loaded before',
   const ownership = await backend.createOwnedPlace();
   await openEditor('ManagePlace', ownership);
   await pressText('Details');
-  await screen.findByLabelText('Phone');
+  await screen.findByLabelText('Phone number');
   await pressLabel('Back');
   await backend.saveConcurrentEdit(ownership.place, { phone: '+31 20 765 4321' });
   await pressText('Details');
-  expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('+31 20 765 4321');
+  expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue('+31 20 765 4321');
+});
+
+it('records the reason that a moderator gives for a correction', async () => {
+  const place = await backend.createTestPlace();
+  const user = await backend.createTestModerator();
+  await renderApp(backend, { user, route: 'ManagePlace', params: { placeId: place.id } });
+  await pressText('Details');
+  await pressText('Parking');
+  await typeText('Reason for the correction', 'Confirmed by phone');
+  await saveChanges();
+  expect(await backend.queryRows('SELECT reason FROM moderation_decisions')).toEqual([
+    { reason: 'Confirmed by phone' },
+  ]);
 });
 
 describe('a save from a stale copy', () => {
   async function saveStalePhone(concurrentChanges) {
     const ownership = await backend.createOwnedPlace();
     await openEditor('EditDetails', ownership);
-    await typeText('Phone', '020 1234567');
+    await typeText('Phone number', '020 1234567');
     await backend.saveConcurrentEdit(ownership.place, concurrentChanges);
     await pressText('Save');
     await pressText('Load the latest version');
@@ -146,8 +166,8 @@ describe('a save from a stale copy', () => {
   it('shows the other edit and can continue from it', async () => {
     await saveStalePhone({ phone: '+31 20 765 4321' });
     expect(await screen.findByText(/\+31 20 765 4321/)).toBeOnTheScreen();
-    await pressText('Use this and discard mine');
-    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('+31 20 765 4321');
+    await pressText('Discard mine and use the latest');
+    expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('+31 20 765 4321');
   });
 
   it('replaces the other edit once the user has chosen to', async () => {

@@ -36,7 +36,7 @@ export default function CertificateCard({ certificate, state, children }) {
         <Badge tone={tone} label={t(`owner.certificateState.${state}`)} />
       </Row>
       {certificate.decisionReason ? (
-        <Banner tone="danger" message={certificate.decisionReason} />
+        <Banner tone="danger" message={certificate.decisionReason} isMemberText />
       ) : null}
       {children}
     </Card>

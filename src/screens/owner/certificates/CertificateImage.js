@@ -20,6 +20,7 @@ export default function CertificateImage({ imageKey, aspectRatio }) {
       <Touchable onPress={() => setIsViewerVisible(true)} style={styles.button}>
         <MediaImage
           source={source}
+          contentFit="contain"
           label={t('owner.certificate.photo')}
           style={[styles.image, { aspectRatio }]}
         />

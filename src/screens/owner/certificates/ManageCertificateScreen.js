@@ -43,7 +43,7 @@ export default function ManageCertificateScreen({ navigation, route }) {
             state={getCertificateState(certificate, today)}
           >
             {certificate.imageKey && (
-              <CertificateImage imageKey={certificate.imageKey} aspectRatio={2.4} />
+              <CertificateImage imageKey={certificate.imageKey} aspectRatio={2} />
             )}
           </CertificateCard>
         ))}

@@ -34,7 +34,7 @@ export default function ClaimCard({ claim }) {
         <Column>
           <AppText variant="label">{formatName(place)}</AppText>
           <AppText variant="secondary" color="textSecondary">
-            {joinDetails([place.city, formatTimestamp(claim.decidedAt ?? claim.createdAt)])}
+            {joinDetails([formatTimestamp(claim.decidedAt ?? claim.createdAt), place.city])}
           </AppText>
         </Column>
         <Row>

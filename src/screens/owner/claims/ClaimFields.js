@@ -36,6 +36,7 @@ export default function ClaimFields({ control, category, previousClaim }) {
           tone="danger"
           title={t('owner.claim.rejectedTitle')}
           message={previousClaim.decisionReason}
+          isMemberText
         />
       ) : (
         <AppText color="textSecondary">

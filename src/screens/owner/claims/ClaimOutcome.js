@@ -73,6 +73,7 @@ export default function ClaimOutcome({ placeId, state, claim }) {
           tone="danger"
           title={t('owner.claim.rejectedTitle')}
           message={claim.decisionReason}
+          isMemberText
         />
       )}
       <EmptyState

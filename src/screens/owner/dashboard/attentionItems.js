@@ -7,7 +7,7 @@ export function listAttentionItems(place, { now, t, formatDate }) {
     place.attention;
   const describeEnd = (date, upcomingKey, passedKey) => ({
     color: date < today ? 'danger' : 'warning',
-    title: t(date < today ? passedKey : upcomingKey, { date: formatDate(date, 'dayMonth') }),
+    title: t(date < today ? passedKey : upcomingKey, { date: formatDate(date, 'short') }),
   });
 
   return [

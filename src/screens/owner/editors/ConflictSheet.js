@@ -15,7 +15,6 @@ export default function ConflictSheet({ rows, onTakeLatest, onKeepOwn, onClose }
         {rows.map((row, index) => (
           <ListRow key={index} {...row} />
         ))}
-        {rows.length === 0 && <ListRow title={t('owner.conflict.empty')} />}
       </ListCard>
       <Button label={t('owner.conflict.takeLatest')} onPress={onTakeLatest} />
       <Button variant="secondary" label={t('owner.conflict.keepOwn')} onPress={onKeepOwn} />

@@ -16,6 +16,7 @@ import ListingForm from './ListingForm.js';
  * @property {(values: object) => object} toEdit returns the section's part of the request body
  * @property {(listing: object, format: object) => { title: string, subtitle?: string }[]} describe
  *   returns what the section holds, to show after a conflict. `format` is useFormat's, with `t`.
+ * @property {string} [summaryField] the field whose error message shows above the save button
  * @property {Record<string, string>} [fieldsByErrorCode] the field beside which a refusal shows
  */
 

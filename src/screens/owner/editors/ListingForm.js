@@ -24,6 +24,7 @@ export default function ListingForm({ saveLabel, successMessage, children, ...op
   const { form, reload, saveError } = editor;
   const { isDirty, isSubmitted, errors } = form.formState;
   const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
+  const errorSummary = errors[sectionForm.summaryField]?.message ?? t('owner.editor.checkFields');
 
   const staleFooter = (
     <>
@@ -39,7 +40,7 @@ export default function ListingForm({ saveLabel, successMessage, children, ...op
   );
   const saveFooter = (
     <>
-      {hasFieldErrors && <Banner tone="danger" message={t('owner.editor.checkFields')} />}
+      {hasFieldErrors && <Banner tone="danger" message={errorSummary} />}
       <SubmitFooter
         write={{ error: saveError, isPending: editor.isSaving }}
         label={saveLabel ?? t('action.save')}

@@ -8,10 +8,11 @@ import { useFormat } from '../../../hooks/useFormat.js';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { getErrorMessage } from '../../../utils/errorMessages.js';
+import { listChangedRows } from './changedRows.js';
 
 /**
  * Edits one section on the basis of `listing`. After a stale save, `reload` fetches the latest
- * listing. If this section differs there, `conflictRows` describes it, and the version advances
+ * listing. If this section differs there, `conflictRows` says how, and the version advances
  * only once the user has chosen between it and their own values.
  */
 export function useListingForm({ listing, sectionForm, successMessage, onListingChange }) {
@@ -24,7 +25,7 @@ export function useListingForm({ listing, sectionForm, successMessage, onListing
 
   const getFormValues = (source) => ({ ...toValues(source, format), reason: '' });
   const [defaultValues] = useState(() => getFormValues(listing));
-  const form = useForm({ defaultValues });
+  const form = useForm({ defaultValues, mode: 'onTouched' });
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   const write = useWrite(
@@ -72,7 +73,13 @@ export function useListingForm({ listing, sectionForm, successMessage, onListing
     saveError: fieldsByErrorCode[write.error?.code] ? null : write.error,
     uploadProgress,
     reload,
-    conflictRows: conflictingListing && describe(conflictingListing, format),
+    conflictRows:
+      conflictingListing &&
+      listChangedRows(
+        describe(listing, format),
+        describe(conflictingListing, format),
+        t('owner.conflict.removed'),
+      ),
     keepOwnValues: () => adoptListing(conflictingListing),
     takeLatestValues() {
       form.reset(getFormValues(conflictingListing));

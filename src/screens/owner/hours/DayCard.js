@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../../../domain/limits.js';
-import Banner from '../../../components/Banner.js';
 import Button from '../../../components/Button.js';
 import IconTile from '../../../components/IconTile.js';
 import Row from '../../../components/Row.js';
@@ -66,7 +65,6 @@ export default function DayCard({
             }
           />
         ))}
-      {problemKind === 'overlap' && <Banner tone="danger" message={t('errors.hours_overlap')} />}
       <Row isSpread isWrapping style={styles.actions}>
         {isOpen && intervals.length < LIMITS.intervalsPerDay && (
           <Button

@@ -5,9 +5,17 @@ import { WEEKDAYS } from '../../../../domain/openingHours.js';
 import Button from '../../../components/Button.js';
 import Column from '../../../components/Column.js';
 import EmptyState from '../../../components/EmptyState.js';
+import { joinDetails } from '../../../utils/format.js';
 import CopyDaySheet from './CopyDaySheet.js';
 import DayCard from './DayCard.js';
 import { findHoursProblem } from './hoursForm.js';
+
+function validateDays(days, t) {
+  const problem = findHoursProblem(days);
+  if (!problem) return true;
+  const message = problem.kind === 'overlap' ? t('errors.hours_overlap') : t('form.invalidTime');
+  return joinDetails([t(`weekday.${problem.weekday}`), message]);
+}
 
 export default function WeekFields({ control }) {
   const { t } = useTranslation();
@@ -21,7 +29,7 @@ export default function WeekFields({ control }) {
   const { field: daysField, fieldState } = useController({
     control,
     name: 'days',
-    rules: { validate: (value, { isKnown }) => !isKnown || findHoursProblem(value) === null },
+    rules: { validate: (value, { isKnown }) => !isKnown || validateDays(value, t) },
   });
   const days = daysField.value;
   const problem = fieldState.invalid ? findHoursProblem(days) : null;

@@ -76,6 +76,7 @@ export function describeDay(day, t) {
 /** @type {import('../editors/ListingEditor.js').SectionForm} */
 export const HOURS_FORM = {
   section: 'hours',
+  summaryField: 'days',
   toValues: ({ hours }) => ({
     isKnown: hours !== null,
     days: mapWeekdays((weekday) => toDay(hours?.[weekday] ?? DEFAULT_INTERVALS)),
@@ -86,6 +87,6 @@ export const HOURS_FORM = {
       ? [{ title: t('hours.unknown') }]
       : WEEKDAYS.map((weekday) => ({
           title: t(`weekday.${weekday}`),
-          value: describeDay(toDay(hours[weekday]), t),
+          subtitle: describeDay(toDay(hours[weekday]), t),
         })),
 };

@@ -4,12 +4,11 @@ import { fetchPlaceReviews } from '../../../api/reviews.js';
 import Button from '../../../components/Button.js';
 import EmptyState from '../../../components/EmptyState.js';
 import PagedList from '../../../components/PagedList.js';
-import ReviewCard from '../../../components/ReviewCard.js';
 import Screen from '../../../components/Screen.js';
 import SegmentedControl from '../../../components/SegmentedControl.js';
 import { usePagedQuery } from '../../../hooks/usePagedQuery.js';
 import PlaceTitleHeader from '../../reviews/PlaceTitleHeader.js';
-import ReviewPhotos from '../../reviews/ReviewPhotos.js';
+import ReviewItem from '../../reviews/ReviewItem.js';
 
 export default function ReviewInboxScreen({ navigation, route }) {
   const { placeId } = route.params;
@@ -30,11 +29,7 @@ export default function ReviewInboxScreen({ navigation, route }) {
         onPress={() => navigation.navigate('ReplyToReview', { review })}
       />
     );
-    return (
-      <ReviewCard review={review} footer={replyButton}>
-        <ReviewPhotos review={review} />
-      </ReviewCard>
-    );
+    return <ReviewItem review={review} footer={replyButton} />;
   }
 
   const emptyState = unanswered ? (
