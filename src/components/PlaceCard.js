@@ -90,7 +90,7 @@ function PlaceCard({ place, caption, onPress }) {
               jumuahLabel || (place.reviewCount === 0 && place.address),
             ])}
           </AppText>
-          <RatingText place={place} />
+          {!jumuahLabel && <RatingText place={place} />}
         </Row>
         <Row isWrapping style={styles.badges}>
           {hasOpenStatus && <OpenStatusBadge place={place} now={now} />}

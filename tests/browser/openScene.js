@@ -7,7 +7,7 @@ const IDLE_MILLISECONDS = 150;
 const IDLE_TIMEOUT_MILLISECONDS = 5000;
 // Notices about what react-native-web lacks, which do not apply to a phone.
 const PREVIEW_ONLY_MESSAGES =
-  /useNativeDriver|pointerEvents is deprecated|Failed to load resource|Invalid style property of 'direction'/;
+  /useNativeDriver|pointerEvents is deprecated|Failed to load resource|Invalid style property of "direction"/;
 
 const API_STATE_HANDLERS = {
   loading: () => {},

@@ -19,8 +19,9 @@ import RecentSearches from './RecentSearches.js';
 import SearchList from './SearchList.js';
 import SearchMap from './SearchMap.js';
 
-// Below this width the labels of the view toggle would crowd out the city name.
+// On a narrower screen, or beside a longer city name, the view toggle drops its labels.
 const NARROW_WIDTH = 360;
+const SHORT_NAME_LENGTH = 11;
 
 export default function SearchScreen({ navigation }) {
   const { t } = useTranslation();
@@ -46,7 +47,9 @@ export default function SearchScreen({ navigation }) {
           actions={
             <SegmentedControl
               variant="header"
-              isIconOnly={width / fontScale < NARROW_WIDTH}
+              isIconOnly={
+                width / fontScale < NARROW_WIDTH || formatName(origin).length > SHORT_NAME_LENGTH
+              }
               label={t('search.view')}
               value={view}
               onChange={selectSearchView}
