@@ -164,13 +164,25 @@ schemas:
     type: object
     additionalProperties: false
     required:
-      [id, barcode, productName, source, verdictCounts, ingredientsText, items, notes, createdAt]
+      [
+        id,
+        barcode,
+        productName,
+        source,
+        verdictCounts,
+        hasTraces,
+        ingredientsText,
+        items,
+        notes,
+        createdAt,
+      ]
     properties:
       id: { $ref: './common.yaml#/schemas/Uuid' }
       barcode: { type: string, nullable: true }
       productName: { type: string, nullable: true }
       source: { $ref: '#/schemas/ScanSource' }
       verdictCounts: { $ref: '#/schemas/VerdictCounts' }
+      hasTraces: { type: boolean, description: Whether the scan has notes. }
       ingredientsText: { type: string }
       items:
         type: array
@@ -181,13 +193,15 @@ schemas:
   ScanSummary:
     type: object
     additionalProperties: false
-    required: [id, barcode, productName, source, verdictCounts, previewIngredients, createdAt]
+    required:
+      [id, barcode, productName, source, verdictCounts, hasTraces, previewIngredients, createdAt]
     properties:
       id: { $ref: './common.yaml#/schemas/Uuid' }
       barcode: { type: string, nullable: true }
       productName: { type: string, nullable: true }
       source: { $ref: '#/schemas/ScanSource' }
       verdictCounts: { $ref: '#/schemas/VerdictCounts' }
+      hasTraces: { type: boolean, description: Whether the scan has notes. }
       previewIngredients: { type: array, maxItems: 3, items: { type: string } }
       createdAt: { $ref: './common.yaml#/schemas/Timestamp' }
   ScanPage:

@@ -22,10 +22,18 @@ function formatItem(item, language) {
   return { ...formatNote(item, language), verdict, isAiAssessed };
 }
 
-function describeScan({ id, barcode, productName, source, items, createdAt }) {
+function describeScan({ id, barcode, productName, source, items, notes, createdAt }) {
   const verdictCounts = { concern: 0, unknown: 0, ok: 0 };
   for (const { verdict } of items) verdictCounts[verdict] += 1;
-  return { id, barcode, productName, source, verdictCounts, createdAt };
+  return {
+    id,
+    barcode,
+    productName,
+    source,
+    verdictCounts,
+    hasTraces: notes.length > 0,
+    createdAt,
+  };
 }
 
 export function formatScanSummary(scan) {

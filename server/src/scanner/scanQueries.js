@@ -1,7 +1,7 @@
 import { NotFoundError } from '../errors.js';
 import { queryPage } from '../http/cursors.js';
 
-const SUMMARY_COLUMNS = 'id, barcode, product_name, source, items, created_at';
+const SUMMARY_COLUMNS = 'id, barcode, product_name, source, items, notes, created_at';
 
 /** Returns the product of the first of `barcodes` that has one, or null. */
 export function findProduct(database, barcodes) {
@@ -53,7 +53,7 @@ export function updateScanText(transaction, scanId, { ingredientsText, items, no
 
 export async function getOwnScan(database, scanId, userId) {
   const scan = await database.queryRow(
-    `SELECT ${SUMMARY_COLUMNS}, ingredients_text, notes FROM scans WHERE id = $1 AND user_id = $2`,
+    `SELECT ${SUMMARY_COLUMNS}, ingredients_text FROM scans WHERE id = $1 AND user_id = $2`,
     [scanId, userId],
   );
   if (!scan) throw new NotFoundError('not_found', `The member has no scan with id ${scanId}`);
