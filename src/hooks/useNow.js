@@ -1,18 +1,8 @@
-import { useEffect, useState } from 'react';
-import { useForeground } from './useForeground.js';
-import { useServices } from './useServices.js';
+import { useMemo } from 'react';
+import { useClockValue } from './useClockValue.js';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-
-/** Returns the current time and re-renders the caller on each minute and on return to the app. */
+/** Returns the start of the current minute, and re-renders the caller when that changes. */
 export function useNow() {
-  const { clock } = useServices();
-  const [now, setNow] = useState(clock.now);
-  useForeground(() => setNow(clock.now()));
-  useEffect(() => {
-    const delay = MILLISECONDS_PER_MINUTE - (now.getTime() % MILLISECONDS_PER_MINUTE);
-    const timer = setTimeout(() => setNow(clock.now()), delay);
-    return () => clearTimeout(timer);
-  }, [clock, now]);
-  return now;
+  const timestamp = useClockValue((now) => new Date(now).setUTCSeconds(0, 0));
+  return useMemo(() => new Date(timestamp), [timestamp]);
 }

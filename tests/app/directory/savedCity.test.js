@@ -29,6 +29,16 @@ it('paints Home from the saved copy before any network answer', async () => {
   await restartApp(services);
 
   expect(screen.getByText('Sample grill')).toBeOnTheScreen();
+});
+
+it('sends at most two requests when a member opens Home', async () => {
+  const { services } = await renderWithSavedCity({ user: await backend.createTestUser() });
+  await backend.createTestPlace({ name: 'Opened meanwhile' });
+  services.httpAdapter.requests.length = 0;
+
+  await restartApp(services);
+  await screen.findByText('Opened meanwhile');
+
   expect(services.httpAdapter.requests.length).toBeLessThanOrEqual(2);
 });
 
