@@ -1,5 +1,4 @@
 CREATE EXTENSION IF NOT EXISTS cube;
-CREATE EXTENSION IF NOT EXISTS btree_gist;
 
 CREATE TYPE place_category AS ENUM (
   'mosque', 'restaurant', 'bakery', 'butcher', 'supermarket',
@@ -42,6 +41,7 @@ CREATE TABLE places (
   -- Derived with the domain rules by src/places/placeWrites.js.
   position cube NOT NULL,
   open_minutes int4multirange,
+  filter_keys tsvector NOT NULL,
   search_keys tsvector NOT NULL,
 
   -- Maintained by triggers on reviews, halal_confirmations and certificates.
@@ -53,9 +53,9 @@ CREATE TABLE places (
   CONSTRAINT places_name_required CHECK (name IS NOT NULL OR category = 'mosque'),
   CONSTRAINT places_merged_is_hidden CHECK (merged_into_id IS NULL OR status = 'hidden')
 );
-CREATE INDEX places_position_index ON places USING gist (position, category) WHERE status = 'active';
+CREATE INDEX places_position_index ON places
+  USING gist (position, filter_keys tsvector_ops (siglen = 32)) WHERE status = 'active';
 CREATE INDEX places_search_keys_index ON places USING gin (search_keys) WHERE status = 'active';
-CREATE INDEX places_languages_index ON places USING gin (languages) WHERE status = 'active';
 CREATE INDEX ON places (city_id) WHERE status = 'active';
 CREATE INDEX ON places (owner_id) WHERE owner_id IS NOT NULL;
 CREATE INDEX ON places (merged_into_id) WHERE merged_into_id IS NOT NULL;

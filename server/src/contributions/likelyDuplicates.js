@@ -8,7 +8,7 @@ const MAXIMUM_DUPLICATE_COUNT = 5;
 /** Returns the NearbyPlaces that a suggestion may duplicate. Name matches are kept first. */
 export async function findLikelyDuplicates(database, { lat, lng, category, name = '' }, now) {
   const searchPlaces = async (filters) =>
-    (await searchNearbyPlaces(database, { lat, lng, ...filters }, now)).items;
+    JSON.parse(await searchNearbyPlaces(database, { lat, lng, ...filters }, now)).items;
 
   // A name such as 'Moskee' only names a category, and would match every mosque around.
   const isDistinctive = parseSearchTerms(name).some((term) => term.categories.length === 0);

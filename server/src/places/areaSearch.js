@@ -1,8 +1,9 @@
 import { computeDistanceMeters, EARTH_RADIUS_METERS } from '../../../domain/distance.js';
 import { createLocalTimeLookup } from '../../../domain/timeZones.js';
 import { createParameterError } from '../errors.js';
-import { findNearestPlaces } from './nearbySearch.js';
-import { toPlaceSummary } from './placeQueries.js';
+import { formatJsonList } from '../http/jsonText.js';
+import { findNearestPlaces } from './nearestPlaces.js';
+import { formatPlaceSummary } from './placeQueries.js';
 
 const MAXIMUM_PLACE_COUNT = 400;
 
@@ -16,7 +17,7 @@ function computeEnclosingRadiusMeters(center, { south, west, north, east }) {
   return Math.max(...cornerDistances) + 1;
 }
 
-/** Returns the body of GET /map-places. */
+/** Returns the body of GET /map-places as JSON text. */
 export async function searchPlacesInArea(database, { south, west, north, east, ...filters }, now) {
   if (south > north)
     throw createParameterError('south', `must not exceed north, received ${south} and ${north}`);
@@ -35,10 +36,8 @@ export async function searchPlacesInArea(database, { south, west, north, east, .
       lookUpLocalTime,
     },
   );
-  return {
-    items: rows
-      .slice(0, MAXIMUM_PLACE_COUNT)
-      .map(({ distanceMeters, ...row }) => toPlaceSummary(row, lookUpLocalTime)),
-    isTruncated: rows.length > MAXIMUM_PLACE_COUNT,
-  };
+  const items = rows
+    .slice(0, MAXIMUM_PLACE_COUNT)
+    .map((row) => formatPlaceSummary(row, lookUpLocalTime));
+  return formatJsonList(items, { isTruncated: rows.length > MAXIMUM_PLACE_COUNT });
 }

@@ -1,11 +1,19 @@
 import { getHalalStatus } from '../../../domain/halalStatus.js';
 import { NotFoundError } from '../errors.js';
+import { appendJsonFields } from '../http/jsonText.js';
 
-export const PLACE_SUMMARY_COLUMNS = `places.id, places.name, places.name_ar, places.category,
-  places.country, places.city, places.address, places.lat, places.lng, places.time_zone,
-  places.languages, places.facilities, places.hours, places.jumuah_times, places.status,
-  places.certified_until, places.confirmation_count, places.review_count,
-  round(places.rating_sum::numeric / nullif(places.review_count, 0), 1) AS average_rating`;
+// The aliases are the API's field names, which SUMMARY_JSON_COLUMNS depends on.
+export const PLACE_SUMMARY_COLUMNS = `places.id, places.name, places.name_ar AS "nameAr",
+  places.category, places.country, places.city, places.address, places.lat, places.lng,
+  places.time_zone AS "timeZone", places.languages, places.facilities, places.hours,
+  places.jumuah_times AS "jumuahTimes", places.status, places.certified_until AS "certifiedUntil",
+  places.confirmation_count AS "confirmationCount", places.review_count AS "reviewCount",
+  round(places.rating_sum::numeric / nullif(places.review_count, 0), 1) AS "averageRating"`;
+
+/** The summary as JSON text that the server need not parse, and the inputs of getHalalStatus. */
+export const SUMMARY_JSON_COLUMNS = `
+  (SELECT row_to_json(summary)::text FROM (SELECT ${PLACE_SUMMARY_COLUMNS}) AS summary) AS json,
+  places.category, places.certified_until, places.confirmation_count, places.time_zone`;
 
 export const PLACE_COLUMNS = `${PLACE_SUMMARY_COLUMNS}, places.city_id, places.phone,
   places.website, places.halal_listing, places.source, places.edited_fields, places.owner_id,
@@ -18,6 +26,12 @@ export const PLACE_COLUMNS = `${PLACE_SUMMARY_COLUMNS}, places.city_id, places.p
  */
 export function toPlaceSummary(row, lookUpLocalTime) {
   return { ...row, halalStatus: getHalalStatus(row, lookUpLocalTime(row.timeZone).date) };
+}
+
+/** As toPlaceSummary, as JSON text, for a row of SUMMARY_JSON_COLUMNS and any further `fields`. */
+export function formatPlaceSummary(row, lookUpLocalTime, fields) {
+  const halalStatus = getHalalStatus(row, lookUpLocalTime(row.timeZone).date);
+  return appendJsonFields(row.json, { halalStatus, ...fields });
 }
 
 export function createPlaceNotFoundError(placeId) {

@@ -8,11 +8,11 @@ export function createPlaceRouter({ database, clock }) {
   const router = Router();
 
   router.get('/places', async (request, response) => {
-    response.json(await searchNearbyPlaces(database, request.query, clock.now()));
+    response.type('json').send(await searchNearbyPlaces(database, request.query, clock.now()));
   });
 
   router.get('/map-places', async (request, response) => {
-    response.json(await searchPlacesInArea(database, request.query, clock.now()));
+    response.type('json').send(await searchPlacesInArea(database, request.query, clock.now()));
   });
 
   router.get('/places/:id', async ({ params, user }, response) => {

@@ -5,6 +5,7 @@ import { toCartesianPoint } from '../../../domain/distance.js';
 import { computeOpenRanges } from '../../../domain/openingHours.js';
 import { listPlaceSearchWords } from '../../../domain/textSearch.js';
 import { ConflictError } from '../errors.js';
+import { formatFilterKeys } from './filterKeys.js';
 import { formatSearchKeys } from './searchKeys.js';
 
 // Every write of a place's own fields goes through this module, which derives the search columns.
@@ -27,14 +28,15 @@ const PLACE_DEFAULTS = {
 
 const WRITTEN_COLUMNS = `name, name_ar, category, country, city_id, city, address, lat, lng,
   time_zone, phone, website, languages, facilities, hours, halal_listing, source, edited_fields,
-  status, updated_at, position, open_minutes, search_keys`;
+  status, updated_at, position, open_minutes, filter_keys, search_keys`;
 
-function formatOpenMinutes(hours) {
-  const ranges = computeOpenRanges(hours).map(([start, end]) => `[${start},${end})`);
+function formatOpenMinutes(openRanges) {
+  const ranges = openRanges.map(([start, end]) => `[${start},${end})`);
   return `{${ranges.join(',')}}`;
 }
 
 function toRecord(place, now) {
+  const openRanges = place.hours && computeOpenRanges(place.hours);
   return {
     id: place.id,
     name: place.name,
@@ -58,7 +60,8 @@ function toRecord(place, now) {
     status: place.status,
     updated_at: now,
     position: `(${toCartesianPoint(place)})`,
-    open_minutes: place.hours && formatOpenMinutes(place.hours),
+    open_minutes: openRanges && formatOpenMinutes(openRanges),
+    filter_keys: formatFilterKeys(place, openRanges),
     search_keys: formatSearchKeys(listPlaceSearchWords(place), place.category),
   };
 }
