@@ -32,7 +32,8 @@ export function createRequestLogger(logger) {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // pino-http serializes `req` for a logger that is not used here, at 1 ms a request by default.
+    serializers: { err: serializeError, req: () => undefined },
     genReqId: (_request, response) => {
       const requestId = randomUUID();
       response.setHeader('X-Request-Id', requestId);
