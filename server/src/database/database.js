@@ -2,6 +2,7 @@ import pg from 'pg';
 import { UnauthorizedError, UnavailableError } from '../errors.js';
 
 const CONNECTION_TIMEOUT_MILLISECONDS = 3000;
+const QUERY_TIMEOUT_MARGIN_MILLISECONDS = 1000;
 const FOREIGN_KEY_VIOLATION = '23503';
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), and 40 (deadlock).
 const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
@@ -70,6 +71,10 @@ export function createDatabase({ databaseUrl, logger, poolSize = 10, statementTi
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
     statement_timeout: statementTimeout,
+    // PostgreSQL enforces statement_timeout, which is no help when it or the network stops answering.
+    query_timeout: statementTimeout && statementTimeout + QUERY_TIMEOUT_MARGIN_MILLISECONDS,
+    // Frees the locks of a server process that froze or lost its network.
+    idle_in_transaction_session_timeout: 3 * statementTimeout,
     types,
   });
   // Without listeners, a lost connection is an unhandled 'error' event that ends the process.
@@ -88,9 +93,13 @@ export function createDatabase({ databaseUrl, logger, poolSize = 10, statementTi
       await transaction.queryRows('COMMIT');
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch(() => {
-        isConnectionBroken = true;
-      });
+      // Closing the connection rolls back too, and does not wait for a second timeout.
+      isConnectionBroken = error instanceof UnavailableError;
+      if (!isConnectionBroken) {
+        await client.query('ROLLBACK').catch(() => {
+          isConnectionBroken = true;
+        });
+      }
       throw error;
     } finally {
       client.release(isConnectionBroken);
