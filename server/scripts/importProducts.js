@@ -23,6 +23,9 @@ await runDatabaseCommand(async (database) => {
   });
   console.log(formatImportCounts(counts));
   if (counts.createdCount + counts.updatedCount + counts.unchangedCount === 0) {
-    throw new Error(`${filePath} has no usable product. Check the skipped lines and --country.`);
+    throw new Error(
+      `${filePath} has no usable product. It needs one product a line, with LF or CRLF line ends; ` +
+        'also check the reasons for skipping and --country.',
+    );
   }
 });

@@ -21,7 +21,7 @@ function readText(value) {
 
 /** Barcodes and amounts are strings in some records and numbers in others. */
 function readDigits(value) {
-  return typeof value === 'number' ? String(value) : readText(value);
+  return typeof value === 'number' ? String(value) : readText(value).normalize('NFKC');
 }
 
 /** Tags are an array in JSONL and comma-separated in CSV. */

@@ -121,6 +121,7 @@ describe('convertRecord', () => {
       { lang: 'pl', ingredients_text: 'Wieprzowina', ingredients_text_de: 'Schwein' },
       { ingredientsText: 'Schwein' },
     ],
+    ['reads typed alcohol digits', { alcohol_100g: '５,２' }, { isAlcoholic: true }],
     ['reads the alcohol content', { nutriments: { alcohol_100g: 5 } }, { isAlcoholic: true }],
     [
       'reads the alcoholic category',

@@ -15,15 +15,15 @@ export default function ScanFindings({ scan }) {
         title={t('scanner.guidance.title')}
         message={t('scanner.guidance.message')}
       />
-      {/* A line that OCR missed is the likeliest way for a concern to go unnoticed. */}
-      {scan.source === 'photo' && scan.verdictCounts.concern === 0 && (
-        <Banner icon="text-recognition" message={t('scanner.result.compareText')} />
-      )}
       <FindingSection
         title={t('scanner.result.concern')}
         verdict="concern"
         items={listItems('concern')}
       />
+      {/* A line that OCR missed is the likeliest way for a concern to go unnoticed. */}
+      {scan.source === 'photo' && (
+        <Banner icon="text-recognition" message={t('scanner.result.compareText')} />
+      )}
       <FindingSection
         title={t('scanner.result.unknown')}
         verdict="unknown"
