@@ -24,4 +24,5 @@ export async function runCleanUpJobs(dependencies) {
       dependencies.logger.error({ err: error, job: runJob.name }, 'Clean-up job failed');
     }
   }
+  dependencies.logger.info('Clean-up finished');
 }

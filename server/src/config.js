@@ -1,18 +1,15 @@
-import { cleanEnv, makeValidator, num, port, str } from 'envalid';
+import { cleanEnv, str } from 'envalid';
+import {
+  createIntegerValidator,
+  ecPrivateKey,
+  emailAddress,
+  httpUrl,
+  mailbox,
+  postgresUrl,
+  smtpUrl,
+  trustedProxies,
+} from './configValidators.js';
 
-function createUrlValidator(protocols) {
-  return makeValidator((value) => {
-    // The message leaves the value out, since it can hold a password.
-    if (!URL.canParse(value) || !protocols.includes(new URL(value).protocol.slice(0, -1))) {
-      throw new Error(`must be a URL that starts with ${protocols.join(':// or ')}://`);
-    }
-    return value.replace(/\/$/, '');
-  });
-}
-
-const httpUrl = createUrlValidator(['https', 'http']);
-const smtpUrl = createUrlValidator(['smtp', 'smtps']);
-const postgresUrl = createUrlValidator(['postgres', 'postgresql']);
 const OPTIONAL = { default: undefined };
 
 // Each group is a feature that is off until all of its variables are set.
@@ -22,10 +19,10 @@ const VARIABLE_GROUPS = [
   ['AI_BASE_URL', 'AI_MODEL'],
 ];
 
-function listGroupProblems(variables) {
+function listGroupProblems(isSet) {
   return VARIABLE_GROUPS.flatMap((names) => {
-    const setName = names.find((name) => variables[name]);
-    const missingNames = setName ? names.filter((name) => !variables[name]) : [];
+    const setName = names.find(isSet);
+    const missingNames = setName ? names.filter((name) => !isSet(name)) : [];
     return missingNames.map((name) => `${name} is required when ${setName} is set`);
   });
 }
@@ -34,51 +31,54 @@ function throwProblems({ errors, env }) {
   const problems = Object.entries(errors).map(([name, error]) =>
     error.name === 'EnvMissingError' ? `${name} is required` : `${name}: ${error.message}`,
   );
-  problems.push(...listGroupProblems(env));
+  problems.push(...listGroupProblems((name) => env[name] || errors[name]));
   if (problems.length > 0) throw new Error(problems.join('\n'));
 }
 
+/** An empty value counts as unset, since that is how an environment file leaves one out. */
+function readVariables(environment, validators) {
+  const setEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  return cleanEnv(Object.fromEntries(setEntries), validators, { reporter: throwProblems });
+}
+
 export function readDatabaseUrl(environment) {
-  return cleanEnv(environment, { DATABASE_URL: postgresUrl() }, { reporter: throwProblems })
-    .DATABASE_URL;
+  return readVariables(environment, { DATABASE_URL: postgresUrl() }).DATABASE_URL;
 }
 
 /** Returns the settings, or throws an error with one line per problem. */
 export function readConfig(environment) {
-  const variables = cleanEnv(
-    environment,
-    {
-      DATABASE_URL: postgresUrl(),
-      DATABASE_POOL_SIZE: num({ default: 10 }),
-      PORT: port({ default: 3000 }),
-      PUBLIC_URL: httpUrl(),
-      TRUST_PROXY: str({ default: 'loopback' }),
-      LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
-      SMTP_URL: smtpUrl(),
-      MAIL_FROM: str(),
-      CONTACT_EMAIL: str(OPTIONAL),
-      MEDIA_DIRECTORY: str(),
-      OCR_WORKER_COUNT: num({ default: 1 }),
-      APPLE_CLIENT_ID: str(OPTIONAL),
-      APPLE_TEAM_ID: str(OPTIONAL),
-      APPLE_KEY_ID: str(OPTIONAL),
-      APPLE_PRIVATE_KEY: str(OPTIONAL),
-      APPLE_BASE_URL: httpUrl({ default: 'https://appleid.apple.com' }),
-      GOOGLE_CLIENT_ID: str(OPTIONAL),
-      GOOGLE_KEYS_URL: httpUrl({ default: 'https://www.googleapis.com/oauth2/v3/certs' }),
-      IOS_APP_ID: str(OPTIONAL),
-      ANDROID_PACKAGE: str(OPTIONAL),
-      ANDROID_CERTIFICATE_SHA256: str(OPTIONAL),
-      AI_BASE_URL: httpUrl(OPTIONAL),
-      AI_MODEL: str(OPTIONAL),
-      AI_API_KEY: str(OPTIONAL),
-    },
-    { reporter: throwProblems },
-  );
+  const variables = readVariables(environment, {
+    DATABASE_URL: postgresUrl(),
+    DATABASE_POOL_SIZE: createIntegerValidator(2, 100)({ default: 10 }),
+    HOST: str(OPTIONAL),
+    PORT: createIntegerValidator(0, 65_535)({ default: 3000 }),
+    PUBLIC_URL: httpUrl(),
+    TRUST_PROXY: trustedProxies({ default: 'loopback' }),
+    LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
+    SMTP_URL: smtpUrl(),
+    MAIL_FROM: mailbox(),
+    CONTACT_EMAIL: emailAddress(OPTIONAL),
+    MEDIA_DIRECTORY: str(),
+    OCR_WORKER_COUNT: createIntegerValidator(1, 32)({ default: 1 }),
+    APPLE_CLIENT_ID: str(OPTIONAL),
+    APPLE_TEAM_ID: str(OPTIONAL),
+    APPLE_KEY_ID: str(OPTIONAL),
+    APPLE_PRIVATE_KEY: ecPrivateKey(OPTIONAL),
+    APPLE_BASE_URL: httpUrl({ default: 'https://appleid.apple.com' }),
+    GOOGLE_CLIENT_ID: str(OPTIONAL),
+    GOOGLE_KEYS_URL: httpUrl({ default: 'https://www.googleapis.com/oauth2/v3/certs' }),
+    IOS_APP_ID: str(OPTIONAL),
+    ANDROID_PACKAGE: str(OPTIONAL),
+    ANDROID_CERTIFICATE_SHA256: str(OPTIONAL),
+    AI_BASE_URL: httpUrl(OPTIONAL),
+    AI_MODEL: str(OPTIONAL),
+    AI_API_KEY: str(OPTIONAL),
+  });
 
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
+    host: variables.HOST,
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL,
     trustProxy: variables.TRUST_PROXY,
