@@ -9,7 +9,6 @@ import HeaderCard from '../../components/HeaderCard.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { SPACING } from '../../utils/theme.js';
 import { QUEUES } from './queues.js';
 
 /** The total of all queues, and a button to the first one that has items. */
@@ -70,6 +69,6 @@ export default function WorkloadCard({ counts, urgentReportCount }) {
 }
 
 const styles = StyleSheet.create({
-  total: { flexShrink: 1 },
-  button: { paddingHorizontal: SPACING.xl },
+  total: { flexGrow: 8, flexShrink: 1 },
+  button: { flexGrow: 1 },
 });

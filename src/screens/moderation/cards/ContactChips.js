@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Chip from '../../../components/Chip.js';
 import Row from '../../../components/Row.js';
 import { useOpenUrl } from '../../../hooks/useOpenUrl.js';
@@ -9,7 +10,7 @@ export default function ContactChips({ place: { phone, website } }) {
   const openUrl = useOpenUrl();
   if (!phone && !website) return null;
   return (
-    <Row isWrapping gap="xs">
+    <Row isWrapping style={styles.chips}>
       {phone && (
         <Chip
           icon="phone-outline"
@@ -23,3 +24,7 @@ export default function ContactChips({ place: { phone, website } }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

@@ -45,10 +45,10 @@ export default function MemberRow({ member, sentAt, detail }) {
             onPress={() => setIsMenuVisible(true)}
           />
           <ActionSheet
-            title={joinDetails([
+            title={t('moderation.member.menuTitle', {
               name,
-              t('moderation.member.since', { date: formatTimestamp(member.createdAt) }),
-            ])}
+              date: formatTimestamp(member.createdAt),
+            })}
             actions={[
               {
                 icon: ACTIONS[action].icon,

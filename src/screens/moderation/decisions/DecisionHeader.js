@@ -20,7 +20,7 @@ export default function DecisionHeader({ action, subject, effect = action }) {
           <IconTile icon={icon} color={color} size={48} style={{ backgroundColor: colors.card }} />
           <Column isFlexible>
             {subject ? (
-              <AppText variant="section" color="onHeader" numberOfLines={3}>
+              <AppText variant="section" color="onHeader">
                 {subject}
               </AppText>
             ) : null}

@@ -17,10 +17,10 @@ export default function NearbyPlaceList({ places, onPress }) {
           leading={<CategoryTile category={place.category} size={40} />}
           title={formatName(place)}
           subtitle={joinDetails([
-            place.address || t(`category.${place.category}`),
-            formatDistance(place.distanceMeters),
             place.reviewCount > 0 && t('review.count', { count: place.reviewCount }),
+            place.address || t(`category.${place.category}`),
           ])}
+          value={formatDistance(place.distanceMeters)}
           onPress={() => onPress(place)}
         />
       ))}

@@ -50,6 +50,10 @@ export default function PlaceTools({ place }) {
         createAction('revoke_ownership', owner.displayName, () =>
           openDecision('revoke_ownership', { id, member: owner }, { fields: { version } }),
         ),
+      owner?.isSuspended === false &&
+        createAction('suspend_member', owner.displayName, () =>
+          openDecision('suspend_member', { id: owner.id, member: owner }),
+        ),
       certificate &&
         createAction(
           'revoke_certificate',

@@ -45,13 +45,14 @@ export default function DecisionCard({ decision }) {
         {place && <Icon name="chevron-right" color="textSecondary" />}
       </Row>
       <Quote text={decision.reason} />
-      <AppText variant="secondary" color="textSecondary">
-        {joinDetails([
-          decision.moderatorName ?? t('moderation.member.deleted'),
-          formatDate(localTime.date),
-          localTime.time,
-        ])}
-      </AppText>
+      <Row isSpread isWrapping>
+        <AppText variant="secondary" weight="medium" color="textSecondary">
+          {decision.moderatorName ?? t('moderation.member.deleted')}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {joinDetails([formatDate(localTime.date), localTime.time])}
+        </AppText>
+      </Row>
       {action === 'approve_product' && (
         <Button
           variant="secondary"
