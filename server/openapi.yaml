@@ -78,6 +78,62 @@ paths:
     $ref: './openapi/media.yaml#/paths/~1media'
   /media/{id}:
     $ref: './openapi/media.yaml#/paths/~1media~1{id}'
+  /moderation/counts:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1counts'
+  /moderation/claims:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1claims'
+  /moderation/reports:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1reports'
+  /moderation/photos:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1photos'
+  /moderation/flags:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1flags'
+  /moderation/certificates:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1certificates'
+  /moderation/suggestions:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1suggestions'
+  /moderation/suggestions/{id}:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1suggestions~1{id}'
+  /moderation/product-submissions:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1product-submissions'
+  /moderation/decisions:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1decisions'
+  /moderation/suspensions:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1suspensions'
+  /moderation/unlisted-places:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1unlisted-places'
+  /moderation/places/{id}:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1places~1{id}'
+  /moderation/places/{id}/reviews:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1places~1{id}~1reviews'
+  /moderation/places/{id}/photos:
+    $ref: './openapi/moderation.yaml#/paths/~1moderation~1places~1{id}~1photos'
+  /moderation/claims/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1claims~1{id}~1decisions'
+  /moderation/reports/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1reports~1{id}~1decisions'
+  /moderation/photos/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1photos~1{id}~1decisions'
+  /moderation/reviews/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1reviews~1{id}~1decisions'
+  /moderation/flags/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1flags~1{id}~1decisions'
+  /moderation/certificates/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1certificates~1{id}~1decisions'
+  /moderation/suggestions/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1suggestions~1{id}~1decisions'
+  /moderation/product-submissions/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1product-submissions~1{id}~1decisions'
+  /moderation/products/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1products~1{id}~1decisions'
+  /moderation/places/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1places~1{id}~1decisions'
+  /moderation/places/{id}/corrections:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1places~1{id}~1corrections'
+  /moderation/places/{id}/merges:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1places~1{id}~1merges'
+  /moderation/members/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1members~1{id}~1decisions'
   /places/{id}/mosque-times:
     $ref: './openapi/mosqueTimes.yaml#/paths/~1places~1{id}~1mosque-times'
   /places/{id}/mosque-times/previews:
@@ -112,5 +168,11 @@ paths:
     $ref: './openapi/reviews.yaml#/paths/~1places~1{id}~1photos'
   /photos/{id}:
     $ref: './openapi/reviews.yaml#/paths/~1photos~1{id}'
+  /scans:
+    $ref: './openapi/scanner.yaml#/paths/~1scans'
+  /scans/{id}:
+    $ref: './openapi/scanner.yaml#/paths/~1scans~1{id}'
+  /scan-quota:
+    $ref: './openapi/scanner.yaml#/paths/~1scan-quota'
   /snapshot:
     $ref: './openapi/snapshots.yaml#/paths/~1snapshot'
