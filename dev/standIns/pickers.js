@@ -20,19 +20,21 @@ export function createFakePickedFile({
 }
 
 export function createFakeImagePicker({ files = [], isDenied = false } = {}) {
+  const filesByUri = new Map();
   const imagePicker = {
     files: [...files],
     crops: [],
     async pickImage(source) {
       if (isDenied && source === 'camera') return { status: 'denied' };
       const file = imagePicker.files.shift();
-      return file
-        ? { status: 'picked', image: createFakePickedFile(file) }
-        : { status: 'cancelled' };
+      if (!file) return { status: 'cancelled' };
+      const { uri, width, height } = createFakePickedFile(file);
+      filesByUri.set(uri, file);
+      return { status: 'picked', image: { uri, width, height } };
     },
     async prepareUpload(image, crop) {
       if (crop) imagePicker.crops.push(crop);
-      return image;
+      return createFakePickedFile(filesByUri.get(image.uri));
     },
   };
   return imagePicker;

@@ -25,7 +25,7 @@ export default function MediaImage({ source, label, contentFit = 'cover', style 
         <Icon name="image-off-outline" color="textSecondary" />
       ) : (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={stableSource}
           contentFit={contentFit}
           // A disk cache would keep proof and pending photos on the phone after signing out.

@@ -29,6 +29,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges) {
   });
 
   return function leaveScreen(navigate = navigation.goBack) {
+    // A save can finish after the user has left, and going back would then close another screen.
+    if (!navigation.isFocused()) return;
     isLeavingRef.current = true;
     navigate();
   };

@@ -1,12 +1,8 @@
 import * as Location from 'expo-location';
+import { toPermissionStatus } from './permissionStatus.js';
 
 const POSITION_TIMEOUT_MILLISECONDS = 10_000;
 const LAST_POSITION_MAXIMUM_AGE_MILLISECONDS = 5 * 60_000;
-
-function toPermissionStatus({ granted, canAskAgain }) {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
 
 async function readPosition() {
   const recentPosition = await Location.getLastKnownPositionAsync({

@@ -1,4 +1,5 @@
 import { addDays, getWeekdayIndex } from '../../domain/calendarDate.js';
+import { FRIDAY_INDEX } from '../../domain/mosqueTimes.js';
 import { isRamadan } from './hijriDate.js';
 import { computePrayerTimes, PRAYERS } from './prayerTimes.js';
 
@@ -10,7 +11,6 @@ import { computePrayerTimes, PRAYERS } from './prayerTimes.js';
 
 // Yesterday's Isha can be still to come, and the phone's time zone can be a day from solar time.
 const SURROUNDING_DAY_COUNT = 2;
-const FRIDAY_INDEX = 4;
 
 /** @returns {PrayerEvent[]} the five prayers of `dayCount` days from `startDate`, in time order */
 export function listPrayerEvents({ lat, lng }, settings, startDate, dayCount) {

@@ -7,12 +7,13 @@ import {
   PrayerTimes,
 } from 'adhan';
 import { addDays, isValidDate } from '../../domain/calendarDate.js';
+import { TIME_NAMES_BY_KIND } from '../../domain/mosqueTimes.js';
 import { computeDiyanetTimes } from './diyanetTimes.js';
 import { isRamadan } from './hijriDate.js';
 import { toLocalNoon } from './localNoon.js';
 import { computeSolarPosition, limitLatitude } from './solarPosition.js';
 
-export const TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'];
+export const TIME_NAMES = TIME_NAMES_BY_KIND.start;
 export const PRAYERS = TIME_NAMES.filter((name) => name !== 'sunrise');
 
 export const METHODS = [

@@ -8,9 +8,8 @@ import Section from '../../components/Section.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useUserLocation } from '../../hooks/useUserLocation.js';
 import { useSavedPrayerTimesStore } from '../../stores/savedCityStore.js';
+import { PRAYERS } from '../../utils/prayerTimes.js';
 import { SPACING } from '../../utils/theme.js';
-
-const PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'];
 
 function TableRow({ cells, color }) {
   return (
