@@ -55,7 +55,6 @@ CREATE TABLE places (
 );
 CREATE INDEX places_position_index ON places
   USING gist (position, filter_keys tsvector_ops (siglen = 32)) WHERE status = 'active';
-CREATE INDEX places_search_keys_index ON places USING gin (search_keys) WHERE status = 'active';
 CREATE INDEX ON places (city_id) WHERE status = 'active';
 CREATE INDEX ON places (owner_id) WHERE owner_id IS NOT NULL;
 CREATE INDEX ON places (merged_into_id) WHERE merged_into_id IS NOT NULL;

@@ -50,37 +50,31 @@ export function findNearestPlaces(
   const openMinutes = filters.openNow
     ? COUNTRY_TIME_ZONES.map((timeZone) => lookUpLocalTime(timeZone).minuteOfWeek)
     : [];
-  const filterQuery = formatFilterQuery(filters, openMinutes);
-  const searchQuery = formatSearchQuery(parseSearchTerms(filters.q ?? ''));
+  const terms = parseSearchTerms(filters.q ?? '');
+  const filterQuery = formatFilterQuery({ ...filters, openMinutes, terms });
 
   const indexConditions = [
     `status = 'active'`,
     // The bounding cube ends the index scan when few places match.
     `position <@ cube_enlarge(${origin}, ${radius}, 3)`,
     filterQuery && `filter_keys @@ ${bind(filterQuery, 'tsquery')}`,
-    searchQuery && `search_keys @@ ${bind(searchQuery, 'tsquery')}`,
   ].filter(Boolean);
   const rowConditions = [
     `${distance} <= ${radius}`,
     filters.bounds && buildBoundsCondition(filters.bounds, bind),
     filters.openNow && buildOpenCondition(openMinutes, bind),
+    terms.length > 0 && `search_keys @@ ${bind(formatSearchQuery(terms), 'tsquery')}`,
     after &&
       `(${distance}, id) > (${bind(after.distanceMeters, 'float8')}, ${bind(after.id, 'uuid')})`,
   ].filter(Boolean);
 
-  // Without text, the position index yields the matches nearest first; ordering by id as well
-  // would prevent that, so ties are sorted outside. With text, that scan would read every row
-  // around a rare word, so + 0 prevents it and the two indexes are intersected instead.
-  const selection = searchQuery
-    ? `ORDER BY ${distance} + 0, id LIMIT ${limit}`
-    : `ORDER BY ${distance} FETCH FIRST (SELECT ${limit}) ROWS WITH TIES`;
-
-  // coalesce hides the row conditions from the planner, which would expect them to leave fewer
-  // rows than the limit, and then read and sort every place within the radius.
+  // The position index yields the matches nearest first. ORDER BY distance, id would prevent that,
+  // so ties are sorted outside. coalesce and the subquery hide the row conditions and the limit
+  // from the planner, which would expect few matches and sort every place within the radius.
   const sql = `SELECT ${SUMMARY_JSON_COLUMNS}, distance_meters FROM (
       SELECT *, ${distance} AS distance_meters FROM places
       WHERE ${indexConditions.join(' AND ')} AND coalesce(${rowConditions.join(' AND ')}, false)
-      ${selection}
+      ORDER BY ${distance} FETCH FIRST (SELECT ${limit}) ROWS WITH TIES
     ) AS places
     ORDER BY distance_meters, id LIMIT ${limit}`;
   return database.queryRows(sql, values, getStatementName(sql));

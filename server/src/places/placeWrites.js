@@ -37,6 +37,7 @@ function formatOpenMinutes(openRanges) {
 
 function toRecord(place, now) {
   const openRanges = place.hours && computeOpenRanges(place.hours);
+  const searchWords = listPlaceSearchWords(place);
   return {
     id: place.id,
     name: place.name,
@@ -61,8 +62,8 @@ function toRecord(place, now) {
     updated_at: now,
     position: `(${toCartesianPoint(place)})`,
     open_minutes: openRanges && formatOpenMinutes(openRanges),
-    filter_keys: formatFilterKeys(place, openRanges),
-    search_keys: formatSearchKeys(listPlaceSearchWords(place), place.category),
+    filter_keys: formatFilterKeys({ ...place, openRanges, searchWords }),
+    search_keys: formatSearchKeys(searchWords, place.category),
   };
 }
 

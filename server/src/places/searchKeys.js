@@ -1,7 +1,7 @@
 import { LONG_TERM_LENGTH, WILDCARD } from '../../../domain/textSearch.js';
 
-// Expresses the matching of domain/textSearch.js as tsvector keys and a tsquery, so that a GIN
-// index answers it. Both are written as literals, which bypasses PostgreSQL's locale-dependent
+// Expresses the matching of domain/textSearch.js as tsvector keys and a tsquery, so that
+// PostgreSQL answers it. Both are written as literals, which bypasses its locale-dependent
 // parser. Normalized words hold only letters and digits, so they need no escaping.
 const SUFFIX_MARKER = '~';
 const TYPO_MARKER = '?';
