@@ -18,22 +18,35 @@ CREATE INDEX ON reviews (place_id, created_at DESC, id DESC);
 CREATE INDEX ON reviews (user_id, created_at DESC, id DESC);
 CREATE INDEX ON reviews (reply_user_id) WHERE reply_user_id IS NOT NULL;
 
-CREATE FUNCTION update_place_rating() RETURNS trigger LANGUAGE plpgsql AS $$
+-- The triggers run once a statement, so that a merge does not rewrite a place for each review.
+CREATE FUNCTION update_place_ratings() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  added reviews[];
+  removed reviews[];
 BEGIN
-  IF OLD.status = 'visible' THEN
-    UPDATE places SET review_count = review_count - 1, rating_sum = rating_sum - OLD.rating
-    WHERE id = OLD.place_id;
-  END IF;
-  IF NEW.status = 'visible' THEN
-    UPDATE places SET review_count = review_count + 1, rating_sum = rating_sum + NEW.rating
-    WHERE id = NEW.place_id;
-  END IF;
+  IF TG_OP <> 'DELETE' THEN added := ARRAY(SELECT new_reviews::reviews FROM new_reviews); END IF;
+  IF TG_OP <> 'INSERT' THEN removed := ARRAY(SELECT old_reviews::reviews FROM old_reviews); END IF;
+
+  UPDATE places
+  SET review_count = review_count + count_change, rating_sum = rating_sum + rating_change
+  FROM (
+    SELECT place_id, sum(sign) AS count_change, sum(sign * rating) AS rating_change
+    FROM (SELECT *, 1 AS sign FROM unnest(added) UNION ALL SELECT *, -1 FROM unnest(removed)) AS changed
+    WHERE status = 'visible' GROUP BY place_id
+  ) AS changes
+  WHERE id = place_id AND (count_change <> 0 OR rating_change <> 0);
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER update_place_rating
-  AFTER INSERT OR DELETE OR UPDATE OF place_id, rating, status ON reviews
-  FOR EACH ROW EXECUTE FUNCTION update_place_rating();
+CREATE TRIGGER count_inserted_reviews AFTER INSERT ON reviews
+  REFERENCING NEW TABLE AS new_reviews
+  FOR EACH STATEMENT EXECUTE FUNCTION update_place_ratings();
+CREATE TRIGGER count_updated_reviews AFTER UPDATE ON reviews
+  REFERENCING OLD TABLE AS old_reviews NEW TABLE AS new_reviews
+  FOR EACH STATEMENT EXECUTE FUNCTION update_place_ratings();
+CREATE TRIGGER count_deleted_reviews AFTER DELETE ON reviews
+  REFERENCING OLD TABLE AS old_reviews
+  FOR EACH STATEMENT EXECUTE FUNCTION update_place_ratings();
 
 CREATE TABLE photos (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

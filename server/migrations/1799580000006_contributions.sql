@@ -6,17 +6,31 @@ CREATE TABLE halal_confirmations (
 );
 CREATE INDEX ON halal_confirmations (user_id);
 
-CREATE FUNCTION update_confirmation_count() RETURNS trigger LANGUAGE plpgsql AS $$
+-- The triggers run once a statement, so that a merge does not rewrite a place for each row.
+CREATE FUNCTION update_confirmation_counts() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  -- OLD is null on insert and NEW on delete, so the matching statement then updates no row.
-  UPDATE places SET confirmation_count = confirmation_count - 1 WHERE id = OLD.place_id;
-  UPDATE places SET confirmation_count = confirmation_count + 1 WHERE id = NEW.place_id;
+  IF TG_OP <> 'INSERT' THEN
+    UPDATE places SET confirmation_count = confirmation_count - row_count
+    FROM (SELECT place_id, count(*) AS row_count FROM old_rows GROUP BY place_id) AS removed
+    WHERE id = place_id;
+  END IF;
+  IF TG_OP <> 'DELETE' THEN
+    UPDATE places SET confirmation_count = confirmation_count + row_count
+    FROM (SELECT place_id, count(*) AS row_count FROM new_rows GROUP BY place_id) AS added
+    WHERE id = place_id;
+  END IF;
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER update_confirmation_count
-  AFTER INSERT OR DELETE OR UPDATE OF place_id ON halal_confirmations
-  FOR EACH ROW EXECUTE FUNCTION update_confirmation_count();
+CREATE TRIGGER count_inserted_confirmations AFTER INSERT ON halal_confirmations
+  REFERENCING NEW TABLE AS new_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION update_confirmation_counts();
+CREATE TRIGGER count_updated_confirmations AFTER UPDATE ON halal_confirmations
+  REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION update_confirmation_counts();
+CREATE TRIGGER count_deleted_confirmations AFTER DELETE ON halal_confirmations
+  REFERENCING OLD TABLE AS old_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION update_confirmation_counts();
 
 CREATE TABLE reports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
