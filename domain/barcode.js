@@ -1,9 +1,9 @@
+import { toWesternDigits } from './text.js';
+
 const EAN_8_LENGTH = 8;
 const EAN_13_LENGTH = 13;
 const GTIN_14_LENGTH = 14;
 const BARCODE_PATTERN = /^(\d{8}|\d{12,14})$/;
-// An Arabic or Persian keypad types these digits, whose code points end in their value.
-const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 function hasValidCheckDigit(digits) {
   const weightedSum = [...digits]
@@ -35,9 +35,7 @@ function toStoredForm(digits) {
  * invalid, and two for eight digits that pass the check both as EAN-8 and as UPC-E.
  */
 export function listBarcodeCandidates(text) {
-  const digits = text
-    .replace(/[\s-]/g, '')
-    .replace(EASTERN_DIGITS, (digit) => digit.charCodeAt(0) % 16);
+  const digits = toWesternDigits(text).replace(/[\s-]/g, '');
   if (!BARCODE_PATTERN.test(digits) || Number(digits) === 0) return [];
   const mayBeUpcE = digits.length === EAN_8_LENGTH && digits[0] <= '1';
   const readings = mayBeUpcE ? [digits, expandUpcE(digits)] : [digits];

@@ -41,3 +41,8 @@ export function normalizeText(text) {
 export function countCharacters(text) {
   return [...text].length;
 }
+
+/** Converts the digits of an Arabic or Persian keypad, whose code points end in their value. */
+export function toWesternDigits(text) {
+  return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16);
+}

@@ -1,4 +1,5 @@
 import { formatClockTime } from '../../domain/clockTime.js';
+import { toWesternDigits } from '../../domain/text.js';
 
 // Arabic speakers in these countries read Western digits and use the Gregorian calendar.
 const LOCALES = {
@@ -62,7 +63,9 @@ export function joinDetails(parts) {
 
 /** Turns typed digits into 'HH:mm': '930', '9.30' and '9:30' give '09:30'. Null if not a time. */
 export function parseTypedTime(text) {
-  const match = text.trim().match(/^(\d{1,2}?)(?:[:.,]?(\d{2}))?$/);
+  const match = toWesternDigits(text)
+    .trim()
+    .match(/^(\d{1,2}?)(?:[:.,]?(\d{2}))?$/);
   if (!match) return null;
   const [hour, minute] = [Number(match[1]), Number(match[2] ?? 0)];
   const isValid = minute < 60 && hour * 60 + minute <= 24 * 60;
