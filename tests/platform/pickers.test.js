@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
 import { i18n } from '../../src/locales/i18n.js';
 import DatePicker from '../../src/platform/DatePicker.js';
 import { documentPicker } from '../../src/platform/documentPicker.js';
@@ -93,13 +94,33 @@ describe('documentPicker', () => {
   });
 });
 
-it('DatePicker reports the local calendar date that was picked', () => {
-  const onSelect = jest.fn();
-  render(
-    <I18nextProvider i18n={i18n}>
-      <DatePicker date="2027-01-13" onSelect={onSelect} />
-    </I18nextProvider>,
-  );
-  fireEvent(screen.root, 'valueChange', {}, new Date(2027, 5, 30, 0, 0));
-  expect(onSelect).toHaveBeenCalledWith('2027-06-30');
+describe('DatePicker', () => {
+  function renderDatePicker(props) {
+    const onSelect = jest.fn();
+    render(
+      <I18nextProvider i18n={i18n}>
+        <DatePicker onSelect={onSelect} {...props} />
+      </I18nextProvider>,
+    );
+    return { onSelect, picker: screen.UNSAFE_getByType('DateTimePicker') };
+  }
+
+  /** Android's dialog reports its date on OK. On iOS the app's own button does. */
+  function confirmDate(picker) {
+    if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Done'));
+    else fireEvent(picker, 'valueChange', {}, picker.props.value);
+  }
+
+  it('reports the local calendar date that was picked', () => {
+    const { onSelect, picker } = renderDatePicker({ date: '2027-01-13' });
+    fireEvent(picker, 'valueChange', {}, new Date(2027, 5, 30, 0, 0));
+    if (Platform.OS === 'ios') confirmDate(picker);
+    expect(onSelect.mock.calls).toEqual([['2027-06-30']]);
+  });
+
+  it('can confirm the date that it opens on, which is no earlier than minimumDate', () => {
+    const { onSelect, picker } = renderDatePicker({ date: null, minimumDate: '2099-01-13' });
+    confirmDate(picker);
+    expect(onSelect.mock.calls).toEqual([['2099-01-13']]);
+  });
 });
