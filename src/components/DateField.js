@@ -6,6 +6,7 @@ import { useServices } from '../hooks/useServices.js';
 import { joinDetails } from '../utils/format.js';
 import { RADIUS, SPACING } from '../utils/theme.js';
 import AppText from './AppText.js';
+import EnterTransition from './EnterTransition.js';
 import Field from './Field.js';
 import Icon from './Icon.js';
 import { useTheme } from './ThemeContext.js';
@@ -40,15 +41,17 @@ export default function DateField({ label, value, minimumDate, error, onChange, 
         </AppText>
       </Touchable>
       {isOpen && (
-        <DatePicker
-          date={value}
-          minimumDate={minimumDate}
-          onSelect={(date) => {
-            setIsOpen(false);
-            onChange(date);
-          }}
-          onCancel={() => setIsOpen(false)}
-        />
+        <EnterTransition>
+          <DatePicker
+            date={value}
+            minimumDate={minimumDate}
+            onSelect={(date) => {
+              setIsOpen(false);
+              onChange(date);
+            }}
+            onCancel={() => setIsOpen(false)}
+          />
+        </EnterTransition>
       )}
     </Field>
   );

@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useTheme } from './ThemeContext.js';
 
-/** A modal layer that the backdrop and Android's back button close. */
+/**
+ * A modal layer that the backdrop, Android's back button and VoiceOver's escape gesture close.
+ * Screen readers skip the backdrop and start on the children, which need their own way to close.
+ */
 export default function Overlay({ label, isVisible, onClose, onDismiss, style, children }) {
-  const { t } = useTranslation();
   const { colors, direction, isMotionReduced } = useTheme();
   return (
     <Modal
@@ -18,10 +19,15 @@ export default function Overlay({ label, isVisible, onClose, onDismiss, style, c
       onDismiss={onDismiss}
     >
       {/* A Modal has its own native root, which does not inherit the app's direction. */}
-      <KeyboardAvoidingView behavior="padding" style={[styles.root, { direction }, style]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={() => onClose()}
+        style={[styles.root, { direction }, style]}
+      >
         <Pressable
-          role="button"
-          aria-label={t('action.close')}
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
           onPress={() => onClose()}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />

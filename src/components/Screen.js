@@ -15,6 +15,7 @@ export default function Screen({
   isScrollable = true,
   isHeaderScrolling = false,
   onRefresh,
+  scrollRef,
   children,
 }) {
   const { colors } = useTheme();
@@ -27,7 +28,11 @@ export default function Screen({
     >
       {!isHeaderScrolling && header}
       {isScrollable ? (
-        <ScreenScrollView header={isHeaderScrolling && header} onRefresh={onRefresh}>
+        <ScreenScrollView
+          ref={scrollRef}
+          header={isHeaderScrolling && header}
+          onRefresh={onRefresh}
+        >
           {children}
         </ScreenScrollView>
       ) : (

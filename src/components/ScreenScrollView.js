@@ -7,28 +7,30 @@ import { SPACING } from '../utils/theme.js';
 import { useTheme } from './ThemeContext.js';
 
 /** `header` scrolls with the padded content. `onRefresh` returns a promise. */
-export default function ScreenScrollView({ header, onRefresh, children }) {
-  const { headerGradient } = useTheme();
+export default function ScreenScrollView({ ref, header, onRefresh, children }) {
+  const { colors, headerGradient } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
   const [isAtTop, setIsAtTop] = useState(true);
   return (
     <>
+      {/* Continues the header where iOS lets the user pull it down. */}
+      {header ? <View style={[styles.overscroll, { backgroundColor: headerGradient[0] }]} /> : null}
       <ScrollView
+        ref={ref}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.container}
+        contentContainerStyle={[styles.container, { backgroundColor: colors.background }]}
         refreshControl={
           onRefresh && (
-            <RefreshControl progressViewOffset={header ? insets.top : 0} {...refreshProps} />
+            <RefreshControl
+              {...refreshProps}
+              {...(header && { progressViewOffset: insets.top, tintColor: colors.onHeader })}
+            />
           )
         }
         scrollEventThrottle={32}
-        onScroll={
-          header
-            ? (event) => setIsAtTop(Math.abs(event.nativeEvent.contentOffset.y) < 1)
-            : undefined
-        }
+        onScroll={header ? (event) => setIsAtTop(event.nativeEvent.contentOffset.y < 1) : undefined}
       >
         {header}
         <View style={[styles.content, { paddingBottom: SPACING.lg + bottomInset }]}>
@@ -51,5 +53,6 @@ export default function ScreenScrollView({ header, onRefresh, children }) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
+  overscroll: { position: 'absolute', top: 0, start: 0, end: 0, height: '50%' },
   statusBarCover: { position: 'absolute', top: 0, start: 0, end: 0 },
 });

@@ -1,12 +1,19 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../utils/theme.js';
 import AppText from './AppText.js';
+import EnterTransition from './EnterTransition.js';
+import IconButton from './IconButton.js';
 import Overlay from './Overlay.js';
+import Row from './Row.js';
 import { useTheme } from './ThemeContext.js';
+
+const SLIDE_DISTANCE = 64;
 
 /** A panel at the bottom of the screen. iOS shows one modal at a time: open no dialog from it. */
 export default function Sheet({ title, isVisible, onClose, onDismiss, children }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -17,17 +24,23 @@ export default function Sheet({ title, isVisible, onClose, onDismiss, children }
       onDismiss={onDismiss}
       style={styles.overlay}
     >
-      <View style={[styles.sheet, { backgroundColor: colors.background }]}>
+      <EnterTransition
+        offset={SLIDE_DISTANCE}
+        style={[styles.sheet, { backgroundColor: colors.background }]}
+      >
+        <Row style={styles.titleRow}>
+          <AppText role="heading" variant="section" numberOfLines={3} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label={t('action.close')} onPress={onClose} />
+        </Row>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
         >
-          <AppText role="heading" variant="section">
-            {title}
-          </AppText>
           {children}
         </ScrollView>
-      </View>
+      </EnterTransition>
     </Overlay>
   );
 }
@@ -40,5 +53,7 @@ const styles = StyleSheet.create({
     borderTopStartRadius: RADIUS.header,
     borderTopEndRadius: RADIUS.header,
   },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xl },
+  titleRow: { paddingTop: SPACING.md, paddingStart: SPACING.lg, paddingEnd: SPACING.sm },
+  title: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

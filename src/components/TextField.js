@@ -35,6 +35,8 @@ export default function TextField({
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
+        // iOS keeps the caret above the keyboard only when the screen scrolls, not the field.
+        scrollEnabled={false}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

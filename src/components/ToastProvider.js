@@ -1,16 +1,10 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
-import { RADIUS, SPACING } from '../utils/theme.js';
-import AppText from './AppText.js';
-import Icon from './Icon.js';
-import Row from './Row.js';
-import { useTheme } from './ThemeContext.js';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import Toast from './Toast.js';
 
-const TOAST_DURATION_MILLISECONDS = 4000;
-// Clears the tab bar and a screen's footer button.
-const BOTTOM_OFFSET = 84;
+const SUCCESS_DURATION_MILLISECONDS = 4000;
+// An error is longer to read and says what to do.
+const ERROR_DURATION_MILLISECONDS = 7000;
 
 const ToastContext = createContext(null);
 
@@ -20,47 +14,32 @@ export function useToast() {
 }
 
 export default function ToastProvider({ children }) {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
-  const showToast = useCallback((message, options) => setToast({ message, ...options }), []);
-  useAnnouncement(toast?.message);
+  // A new id remounts the toast, so that a repeated message is announced again.
+  const showToast = useCallback(
+    (message, options) =>
+      setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, ...options })),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MILLISECONDS);
+    const duration = toast.isError ? ERROR_DURATION_MILLISECONDS : SUCCESS_DURATION_MILLISECONDS;
+    const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Row
-          gap="md"
-          style={[
-            styles.toast,
-            { bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: colors.text },
-          ]}
-        >
-          <Icon name={toast.isError ? 'alert-circle' : 'check-circle'} color="background" />
-          <AppText color="background" style={styles.message}>
-            {toast.message}
-          </AppText>
-        </Row>
-      )}
+      {/* It stays mounted, since it learns of the keyboard only when that opens. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+        {toast && <Toast key={toast.id} message={toast.message} isError={toast.isError} />}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    start: SPACING.lg,
-    end: SPACING.lg,
-    padding: SPACING.md,
-    borderRadius: RADIUS.card,
-    pointerEvents: 'none',
-  },
-  message: { flex: 1 },
+  layer: { justifyContent: 'flex-end', pointerEvents: 'none' },
 });

@@ -5,7 +5,7 @@ import { getWeekdayIndex } from '../../../domain/calendarDate.js';
 import { WEEKDAYS } from '../../../domain/openingHours.js';
 import { getLocalTime } from '../../../domain/timeZones.js';
 import AppText from '../../components/AppText.js';
-import Column from '../../components/Column.js';
+import EnterTransition from '../../components/EnterTransition.js';
 import Icon from '../../components/Icon.js';
 import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
@@ -50,7 +50,7 @@ export default function HoursCard({ place }) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <Column gap="sm" style={styles.week}>
+        <EnterTransition style={styles.week}>
           {WEEKDAYS.map((weekday) => {
             const textProps = weekday === today ? { weight: 'bold' } : { color: 'textSecondary' };
             return (
@@ -62,14 +62,14 @@ export default function HoursCard({ place }) {
               </Row>
             );
           })}
-        </Column>
+        </EnterTransition>
       )}
     </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  week: { paddingVertical: SPACING.md },
+  week: { gap: SPACING.sm, paddingVertical: SPACING.md },
   day: { alignItems: 'flex-start' },
   intervals: { flexShrink: 1 },
 });

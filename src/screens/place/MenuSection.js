@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
+import EnterTransition from '../../components/EnterTransition.js';
 import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 import Section from '../../components/Section.js';
@@ -19,22 +20,28 @@ export default function MenuSection({ menu }) {
     onPress: () => setIsExpanded(!isExpanded),
   };
 
+  function renderItem({ id, name, note, price }) {
+    return (
+      <ListRow
+        key={id}
+        title={name}
+        subtitle={note}
+        trailing={price !== null && <AppText weight="bold">{formatPrice(price)}</AppText>}
+      />
+    );
+  }
+
   return (
     <Section
       title={t('placeDetail.menu')}
       action={menu.length > PREVIEW_ITEM_COUNT ? toggleAction : null}
     >
       <ListCard>
-        {(isExpanded ? menu : menu.slice(0, PREVIEW_ITEM_COUNT)).map(
-          ({ id, name, note, price }) => (
-            <ListRow
-              key={id}
-              title={name}
-              subtitle={note}
-              trailing={price !== null && <AppText weight="bold">{formatPrice(price)}</AppText>}
-            />
-          ),
-        )}
+        {menu.slice(0, PREVIEW_ITEM_COUNT).map(renderItem)}
+        {isExpanded &&
+          menu
+            .slice(PREVIEW_ITEM_COUNT)
+            .map((item) => <EnterTransition key={item.id}>{renderItem(item)}</EnterTransition>)}
       </ListCard>
     </Section>
   );

@@ -11,7 +11,7 @@ import {
 /** Reads and switches the reminders, asking for what the system needs. useReminderSync schedules them. */
 export function useReminders() {
   const { t } = useTranslation();
-  const { notifier } = useServices();
+  const { haptics, notifier } = useServices();
   const askConfirmation = useConfirmation();
   const reminders = useReminderStore((state) => state.reminders);
   const permissionStatus = useReminderStatusStore((state) => state.permissionStatus);
@@ -44,6 +44,7 @@ export function useReminders() {
   async function setReminderEnabled(prayer, enabled) {
     if (enabled && permissionStatus !== 'granted' && !(await requestPermission())) return;
     updateReminder(prayer, { enabled });
+    haptics.tick();
     if (enabled) offerExactAlarms();
   }
 

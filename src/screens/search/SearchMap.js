@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { computeDistanceMeters } from '../../../domain/distance.js';
 import { fromSnapshotPlace } from '../../../domain/snapshotPlace.js';
+import EnterTransition from '../../components/EnterTransition.js';
 import IconButton from '../../components/IconButton.js';
 import PlaceCard from '../../components/PlaceCard.js';
 import { useTheme } from '../../components/ThemeContext.js';
@@ -25,7 +26,7 @@ const FIRST_SEARCH_FACTOR = 1.8;
 export default function SearchMap({ origin, filters }) {
   const { t } = useTranslation();
   const { cardShadow } = useTheme();
-  const { PlaceMap } = useServices();
+  const { haptics, PlaceMap } = useServices();
   const userLocation = useUserLocation();
   const openPlace = useOpenPlace();
   const mapRef = useRef(null);
@@ -43,7 +44,16 @@ export default function SearchMap({ origin, filters }) {
     region,
     moveTo,
   );
-  const handleMarkerPress = useStableCallback(selectMarker);
+  const handleMarkerPress = useStableCallback((markerId) => {
+    Keyboard.dismiss();
+    haptics.tick();
+    selectMarker(markerId);
+  });
+
+  function handleMapPress() {
+    Keyboard.dismiss();
+    clearSelection();
+  }
 
   return (
     <>
@@ -59,7 +69,7 @@ export default function SearchMap({ origin, filters }) {
           showsUserLocation={userLocation.isDevicePosition}
           onRegionChange={setRegion}
           onMarkerPress={handleMarkerPress}
-          onPress={clearSelection}
+          onPress={handleMapPress}
         />
         <View style={styles.overlay}>
           <View style={styles.status}>
@@ -79,18 +89,20 @@ export default function SearchMap({ origin, filters }) {
             />
           )}
           {selectedPlaces.length > 0 && (
-            <ScrollView style={styles.cards} contentContainerStyle={styles.cardList}>
-              {selectedPlaces.map((place) => (
-                <PlaceCard
-                  key={place.id}
-                  place={{
-                    ...fromSnapshotPlace(place),
-                    distanceMeters: computeDistanceMeters(origin, place),
-                  }}
-                  onPress={openPlace}
-                />
-              ))}
-            </ScrollView>
+            <EnterTransition key={selectedPlaces[0].id} offset={SPACING.lg} style={styles.cards}>
+              <ScrollView contentContainerStyle={styles.cardList}>
+                {selectedPlaces.map((place) => (
+                  <PlaceCard
+                    key={place.id}
+                    place={{
+                      ...fromSnapshotPlace(place),
+                      distanceMeters: computeDistanceMeters(origin, place),
+                    }}
+                    onPress={openPlace}
+                  />
+                ))}
+              </ScrollView>
+            </EnterTransition>
           )}
         </View>
       </View>
@@ -113,6 +125,6 @@ const styles = StyleSheet.create({
   },
   status: { flexGrow: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
   locationButton: { alignSelf: 'flex-end' },
-  cards: { flexGrow: 0, maxHeight: 260 },
+  cards: { flexShrink: 1, maxHeight: 260 },
   cardList: { gap: SPACING.sm },
 });
