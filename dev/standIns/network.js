@@ -8,6 +8,7 @@ export function createFakeNetwork({ isConnected = true } = {}) {
       listener(network.isConnected);
       return changes.subscribe(listener);
     },
+    refresh: () => changes.emit(network.isConnected),
     setConnected(newIsConnected) {
       network.isConnected = newIsConnected;
       changes.emit(newIsConnected);

@@ -1,7 +1,7 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { checkServerHealth } from '../api/client.js';
-import { useConnectionStore, useIsOffline } from '../stores/connectionStore.js';
+import { setConnected, useConnectionStore, useIsOffline } from '../stores/connectionStore.js';
 import { useForeground } from './useForeground.js';
 import { useServices } from './useServices.js';
 
@@ -15,13 +15,7 @@ export function useConnectionMonitor() {
   const needsProbe = useConnectionStore((state) => state.isConnected && !state.isServerReachable);
   const wasOfflineRef = useRef(false);
 
-  useEffect(
-    () =>
-      network.subscribe((isConnected) =>
-        useConnectionStore.setState({ isConnected, isServerReachable: true }),
-      ),
-    [network],
-  );
+  useEffect(() => network.subscribe(setConnected), [network]);
 
   useEffect(() => {
     if (!needsProbe) return undefined;
@@ -34,5 +28,10 @@ export function useConnectionMonitor() {
     wasOfflineRef.current = isOffline;
   }, [isOffline, queryClient]);
 
-  useForeground(() => focusManager.onFocus());
+  useForeground(() => {
+    network.refresh();
+    // iOS fails the requests that were open when it suspended the app.
+    if (needsProbe) checkServerHealth();
+    focusManager.onFocus();
+  });
 }

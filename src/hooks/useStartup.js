@@ -32,7 +32,11 @@ export function useStartup(services, queryClient) {
   useEffect(() => {
     configureApiClient({ ...services, onSessionExpired: openSignIn });
     const unsubscribe = useSettingsStore.subscribe(() => applyLanguage(services.system));
-    loadStores(services).then(() => setAreStoresLoaded(true));
+    loadStores(services).then(() => {
+      // Settings that could not be read change nothing, and so notify no subscriber.
+      applyLanguage(services.system);
+      setAreStoresLoaded(true);
+    });
     return () => {
       unsubscribe();
       queryClient.clear();

@@ -7,4 +7,7 @@ export const network = {
   /** Calls `listener(isConnected)` now and on each change. An unknown state counts as connected. */
   subscribe: (listener) =>
     NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+
+  /** Reads the state again and tells the listeners. iOS reports no changes in the background. */
+  refresh: () => NetInfo.refresh(),
 };

@@ -2,6 +2,12 @@ import { createMemoryStore } from './createStore.js';
 
 export const useConnectionStore = createMemoryStore({ isConnected: true, isServerReachable: true });
 
+/** A new connection is assumed to reach the server until a request shows otherwise. */
+export function setConnected(isConnected) {
+  if (isConnected === useConnectionStore.getState().isConnected) return;
+  useConnectionStore.setState({ isConnected, isServerReachable: true });
+}
+
 export function selectIsOffline(state) {
   return !state.isConnected || !state.isServerReachable;
 }

@@ -26,6 +26,28 @@ export function createPersistedStore(initialState, { isSecret, isMemberData, ...
   return store;
 }
 
+/** `unsavedNames` are the persisted stores whose last write failed. They still work in memory. */
+export const useStorageStatusStore = createMemoryStore({ unsavedNames: [] });
+
+function setStoreUnsaved(name, isUnsaved) {
+  useStorageStatusStore.setState(({ unsavedNames }) => {
+    const otherNames = unsavedNames.filter((otherName) => otherName !== name);
+    return { unsavedNames: isUnsaved ? [...otherNames, name] : otherNames };
+  });
+}
+
+// Callers of setState do not await the write, so its failure would be an unhandled rejection.
+function trackWriteFailures(storage) {
+  return {
+    ...storage,
+    setItem: (name, value) =>
+      storage.setItem(name, value).then(
+        () => setStoreUnsaved(name, false),
+        () => setStoreUnsaved(name, true),
+      ),
+  };
+}
+
 function resetStore(store) {
   store.setState(store.getInitialState(), true);
 }
@@ -39,7 +61,7 @@ export async function loadStores({ storage, secureStorage }) {
       store.persist.setOptions({ storage: createJSONStorage(() => NULL_STORAGE) });
       resetStore(store);
       store.persist.setOptions({
-        storage: createJSONStorage(() => (isSecret ? secureStorage : storage)),
+        storage: createJSONStorage(() => trackWriteFailures(isSecret ? secureStorage : storage)),
       });
       return store.persist.rehydrate();
     }),

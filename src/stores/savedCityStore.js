@@ -12,6 +12,8 @@ import { createPersistedStore } from './createStore.js';
  * @property {string} savedAt
  */
 
+const STORE_NAME = 'saved-city';
+
 const indexesByPlaces = new WeakMap();
 
 /** Builds the index once per snapshot. Throws when `places` is not a list of snapshot places. */
@@ -25,7 +27,7 @@ export function getSavedPlaceIndex({ places }) {
 export const useSavedCityStore = createPersistedStore(
   { savedCity: null },
   {
-    name: 'saved-city',
+    name: STORE_NAME,
     version: 1,
     migrate: () => ({ savedCity: null }),
     // When this throws, zustand keeps the initial state.
@@ -42,8 +44,13 @@ export const useSavedPrayerTimesStore = createPersistedStore(
   { name: 'saved-prayer-times', version: 1 },
 );
 
-/** Resolves when the copy is on disk. A malformed download throws before it replaces anything. */
+/** Resolves when the write has ended. A malformed download throws before it replaces anything. */
 export async function saveCity(savedCity) {
   getSavedPlaceIndex(savedCity);
   await useSavedCityStore.setState({ savedCity });
+}
+
+/** True while the copy exists only in memory, because the phone refused to write it. */
+export function selectIsCityUnsaved({ unsavedNames }) {
+  return unsavedNames.includes(STORE_NAME);
 }

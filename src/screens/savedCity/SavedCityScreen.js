@@ -9,7 +9,8 @@ import Screen from '../../components/Screen.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSavedCityDownload } from '../../hooks/useSavedCityDownload.js';
-import { useSavedCityStore } from '../../stores/savedCityStore.js';
+import { useStorageStatusStore } from '../../stores/createStore.js';
+import { selectIsCityUnsaved, useSavedCityStore } from '../../stores/savedCityStore.js';
 import { joinDetails } from '../../utils/format.js';
 import SavedPrayerTimes from './SavedPrayerTimes.js';
 
@@ -18,11 +19,13 @@ export default function SavedCityScreen({ navigation }) {
   const { formatName, formatTimestamp } = useFormat();
   const showToast = useToast();
   const savedCity = useSavedCityStore((state) => state.savedCity);
+  const isUnsaved = useStorageStatusStore(selectIsCityUnsaved);
   const download = useSavedCityDownload();
 
   async function handleUpdate() {
     const { isSuccess } = await download.refetch();
-    if (isSuccess) showToast(t('savedCity.updated'));
+    if (isSuccess && !selectIsCityUnsaved(useStorageStatusStore.getState()))
+      showToast(t('savedCity.updated'));
   }
 
   function getTitle() {
@@ -51,7 +54,11 @@ export default function SavedCityScreen({ navigation }) {
         </Header>
       }
     >
-      <Banner icon="cloud-check-outline" message={t('savedCity.explanation')} />
+      {isUnsaved ? (
+        <Banner tone="danger" message={t('state.storageFailed')} />
+      ) : (
+        <Banner icon="cloud-check-outline" message={t('savedCity.explanation')} />
+      )}
       {savedCity?.isTruncated && (
         <Banner
           tone="warning"

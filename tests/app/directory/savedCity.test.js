@@ -2,7 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectCity } from '../../../src/stores/locationStore.js';
 import { createNetworkError } from '../../support/createTestHttpAdapter.js';
 import { AMSTERDAM } from '../../support/deviceOptions.js';
-import { createTestServices, launchApp, renderApp, restartApp } from '../../support/renderApp.js';
+import {
+  createTestServices,
+  launchApp,
+  navigateTo,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp.js';
 import { readSavedCity, restartOffline, waitForSavedCity } from '../../support/savedCity.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
 import { pressLabel, pressTab, pressText } from '../../support/userActions.js';
@@ -147,6 +153,29 @@ it('recovers by itself on reconnecting', async () => {
 
   expect(await screen.findByText('Opened meanwhile')).toBeOnTheScreen();
   expect(screen.queryByText('Offline – saved city')).toBeNull();
+});
+
+it('notices on return to the app a connection that came back unreported', async () => {
+  const { services } = await renderWithSavedCity();
+  await restartOffline(services);
+
+  services.network.isConnected = true;
+  await act(async () => services.system.enterForeground());
+
+  expect(screen.queryByText('Offline – saved city')).toBeNull();
+});
+
+it('says that the copy is not saved when the storage is full', async () => {
+  await backend.createTestPlace({ name: 'Sample grill' });
+  const services = createTestServices(backend);
+  services.storage.setItem = () => Promise.reject(new Error('database or disk is full'));
+  await launchApp(services);
+  await screen.findByText(/could not save to your phone/);
+
+  await navigateTo('SavedCity');
+  await screen.findByText(/1 place/);
+
+  await waitFor(() => expect(screen.queryByText(/are kept on your phone/)).toBeNull());
 });
 
 it('shows prayer times on a first launch without a connection', async () => {
