@@ -4,5 +4,6 @@ export function createFakeHaptics() {
     events,
     tick: () => events.push('tick'),
     notifySuccess: () => events.push('success'),
+    notifyError: () => events.push('error'),
   };
 }

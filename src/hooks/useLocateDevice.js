@@ -1,21 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { setDevicePosition } from '../stores/locationStore.js';
 import { useServices } from './useServices.js';
 
 /**
  * The only path to the location prompt. `locateDevice()` resolves to 'located', 'denied' or
- * 'unavailable', and on success makes the device position the user's location.
+ * 'unavailable', or to 'cancelled' when the user has left the screen meanwhile. Only 'located'
+ * makes the device position the user's location.
  */
 export function useLocateDevice() {
   const { location } = useServices();
+  const navigation = useNavigation();
   const [isLocating, setIsLocating] = useState(false);
 
   async function locateDevice() {
     setIsLocating(true);
     try {
-      if ((await location.requestPermission()) !== 'granted') return 'denied';
-      const position = await location.getPosition();
-      if (!position) return 'unavailable';
+      const isGranted = (await location.requestPermission()) === 'granted';
+      const position = isGranted ? await location.getPosition() : null;
+      // A fix can take seconds, and must not replace a city that was picked in that time.
+      if (!navigation.isFocused()) return 'cancelled';
+      if (!position) return isGranted ? 'unavailable' : 'denied';
       setDevicePosition(position);
       return 'located';
     } finally {

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../api/apiError.js';
 import { useToast } from '../components/ToastProvider.js';
@@ -18,9 +18,14 @@ function refetchAfterWrite(queryClient) {
   queryClient.invalidateQueries();
 }
 
+function serializeInput(input) {
+  return JSON.stringify(input ?? null);
+}
+
 /**
  * The one way to send a write. It is blocked offline, leads a guest or an expired session through
- * Sign-in and then resumes, and repeats its idempotency key when the same input is retried.
+ * Sign-in and then resumes, drops a double tap, and repeats its idempotency key when the same
+ * input is retried.
  *
  * @param {(input: any, options: { idempotencyKey: string }) => Promise<any>} sendRequest
  * @param {object} [options]
@@ -39,9 +44,11 @@ export function useWrite(
   const queryClient = useQueryClient();
   const showToast = useToast();
   const attemptRef = useRef(null);
+  // A second tap can arrive before `isPending` has been rendered.
+  const [pendingInputs] = useState(() => new Set());
 
   function getIdempotencyKey(input) {
-    const serializedInput = JSON.stringify(input ?? null);
+    const serializedInput = serializeInput(input);
     if (attemptRef.current?.serializedInput !== serializedInput) {
       attemptRef.current = { serializedInput, idempotencyKey: system.createUuid() };
     }
@@ -56,6 +63,7 @@ export function useWrite(
       return sendRequest(input, { idempotencyKey: getIdempotencyKey(input) });
     },
     onSuccess(result, input) {
+      pendingInputs.delete(serializeInput(input));
       attemptRef.current = null;
       refetchAfterWrite(queryClient);
       if (successMessage) {
@@ -65,18 +73,28 @@ export function useWrite(
       onSuccess?.(result, input);
     },
     onError(error, input) {
-      if (error.status === 401 && !isPublic) {
-        requireSignIn(() => mutation.mutate(input));
-      } else if (showsErrorToast) {
-        showToast(getErrorMessage(error, t), { isError: true });
+      pendingInputs.delete(serializeInput(input));
+      // Only this code ends the session. Resuming after a proxy's 401 would repeat it endlessly.
+      if (error.code === 'unauthorized' && !isPublic) {
+        requireSignIn(() => startWrite(input));
+      } else {
+        haptics.notifyError();
+        if (showsErrorToast) showToast(getErrorMessage(error, t), { isError: true });
       }
       onError?.(error, input);
     },
   });
 
+  function startWrite(input) {
+    const serializedInput = serializeInput(input);
+    if (pendingInputs.has(serializedInput)) return;
+    pendingInputs.add(serializedInput);
+    mutation.mutate(input);
+  }
+
   function submit(input) {
-    if (isPublic || selectIsOffline(useConnectionStore.getState())) mutation.mutate(input);
-    else requireSignIn(() => mutation.mutate(input));
+    if (isPublic || selectIsOffline(useConnectionStore.getState())) startWrite(input);
+    else requireSignIn(() => startWrite(input));
   }
 
   return {

@@ -19,7 +19,9 @@ export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
-  function selectTab(name) {
+  function selectTab(name, key) {
+    // Lets the open tab scroll to its top.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (TABS[name].needsSignIn) requireSignIn(() => navigation.navigate(name));
     else navigation.navigate(name);
   }
@@ -44,7 +46,7 @@ export default function TabBar({ state, navigation, insets }) {
             key={key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => selectTab(name)}
+            onPress={() => selectTab(name, key)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && { backgroundColor: colors.successTint }]}>

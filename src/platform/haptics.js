@@ -7,4 +7,6 @@ export const haptics = {
   tick: () => Haptics.selectionAsync().catch(ignoreFailure),
   notifySuccess: () =>
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignoreFailure),
+  notifyError: () =>
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(ignoreFailure),
 };

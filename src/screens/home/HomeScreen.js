@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import ErrorBanner from '../../components/ErrorBanner.js';
 import Header from '../../components/Header.js';
@@ -22,6 +24,8 @@ export default function HomeScreen({ navigation }) {
   const location = useUserLocation();
   const homePlaces = useHomePlaces(location);
   const openPlace = useOpenPlace();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   function openSearch() {
     startNearbySearch(NO_FILTERS);
@@ -51,6 +55,7 @@ export default function HomeScreen({ navigation }) {
   return (
     <Screen
       isHeaderScrolling
+      scrollRef={scrollRef}
       onRefresh={homePlaces.refetch}
       header={
         <Header

@@ -13,8 +13,9 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useLocateDevice } from '../../hooks/useLocateDevice.js';
 import { useServices } from '../../hooks/useServices.js';
 import { selectCity } from '../../stores/locationStore.js';
-import { browseCity } from '../../stores/searchStore.js';
+import { browseCity, useSearchStore } from '../../stores/searchStore.js';
 import CityList from './CityList.js';
+import OwnCityButton from './OwnCityButton.js';
 
 /** Sets the user's city or, with the `isForSearch` parameter, only the city that Search shows. */
 export default function CityPickerScreen({ navigation, route }) {
@@ -22,6 +23,8 @@ export default function CityPickerScreen({ navigation, route }) {
   const { system } = useServices();
   const { locateDevice, isLocating } = useLocateDevice();
   const [locationProblem, setLocationProblem] = useState(route.params?.locationProblem);
+  const isForSearch = route.params?.isForSearch === true;
+  const isBrowsing = useSearchStore((state) => state.browsedCity !== null);
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
   const query = useQuery({
@@ -37,7 +40,7 @@ export default function CityPickerScreen({ navigation, route }) {
   }
 
   function handleSelect(city) {
-    if (route.params?.isForSearch) return closePicker(city);
+    if (isForSearch) return closePicker(city);
     selectCity(city);
     return closePicker(null);
   }
@@ -61,6 +64,7 @@ export default function CityPickerScreen({ navigation, route }) {
         </Header>
       }
     >
+      {isForSearch && isBrowsing && <OwnCityButton onPress={() => closePicker(null)} />}
       <Button
         variant="secondary"
         icon="crosshairs-gps"

@@ -17,7 +17,7 @@ export default function LocationPermissionScreen({ navigation }) {
   async function handleLocate() {
     // On success the navigator swaps onboarding for Home by itself.
     const outcome = await locateDevice();
-    if (outcome === 'located') return;
+    if (outcome === 'located' || outcome === 'cancelled') return;
     navigation.navigate('OnboardingCityPicker', {
       locationProblem: outcome === 'unavailable' ? outcome : null,
     });

@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -25,6 +26,13 @@ export default function SearchList({ origin, filters, header }) {
   const { formatDistance } = useFormat();
   const search = usePlaceSearch(origin, filters);
   const openPlace = useOpenPlace();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  // The list keeps its offset when its items change, which would hide the nearest results.
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filters, origin.name]);
 
   const handlePress = useCallback(
     (place) => {
@@ -40,6 +48,7 @@ export default function SearchList({ origin, filters, header }) {
 
   return (
     <PagedList
+      ref={listRef}
       query={search}
       renderItem={renderPlace}
       header={
