@@ -5,13 +5,18 @@ import { createParameterError } from '../errors.js';
 
 export const OPENAPI_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
 
-/** Rejects strings that are valid JSON but that PostgreSQL cannot store. */
-function assertStorableText(value, parameter) {
+const MAXIMUM_DEPTH = 10;
+
+/** Rejects strings that are valid JSON but that PostgreSQL cannot store, and deep nesting. */
+function assertStorableText(value, parameter, depth = 0) {
   if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
     throw createParameterError(parameter, 'must not contain NUL or an unpaired surrogate');
   }
   if (typeof value === 'object' && value !== null) {
-    for (const [key, child] of Object.entries(value)) assertStorableText(child, key);
+    if (depth > MAXIMUM_DEPTH) {
+      throw createParameterError('body', `must be nested at most ${MAXIMUM_DEPTH} levels deep`);
+    }
+    for (const [key, child] of Object.entries(value)) assertStorableText(child, key, depth + 1);
   }
 }
 
