@@ -7,7 +7,6 @@ import Icon from '../../components/Icon.js';
 import IconTile from '../../components/IconTile.js';
 import Row from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { joinDetails } from '../../utils/format.js';
 import { SPACING } from '../../utils/theme.js';
 import { QUEUES } from './queues.js';
 
@@ -16,10 +15,9 @@ export default function QueueTile({ queue, count }) {
   const navigation = useNavigation();
   const { formatNumber } = useFormat();
   const { icon, color } = QUEUES[queue];
-  const name = t(`moderation.queue.${queue}`);
   return (
     <Card
-      aria-label={joinDetails([name, t('moderation.waitingCount', { count })])}
+      accessibilityHint={t('moderation.waitingCount', { count })}
       onPress={() => navigation.navigate('ModerationQueue', { queue })}
       style={styles.tile}
     >
@@ -31,7 +29,7 @@ export default function QueueTile({ queue, count }) {
           <Icon name="check" color="success" />
         )}
       </Row>
-      <AppText variant="label">{name}</AppText>
+      <AppText variant="label">{t(`moderation.queue.${queue}`)}</AppText>
     </Card>
   );
 }

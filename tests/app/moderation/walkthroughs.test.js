@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AMSTERDAM } from '../../support/deviceOptions.js';
 import { renderApp } from '../../support/renderApp.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
-import { pressLabel, pressTab, pressText, typeText } from '../../support/userActions.js';
+import { pressTab, pressText, typeText } from '../../support/userActions.js';
 import { movePin, pressButton } from './moderatorActions.js';
 
 const backend = setUpBackend();
@@ -20,7 +20,7 @@ async function openQueueAsModerator(queueName) {
   await switchPhone({ user: await backend.createTestModerator() });
   await pressTab('Profile');
   await pressText('Moderation');
-  await pressLabel(`${queueName} · 1 waiting`);
+  await pressText(queueName);
 }
 
 it('lets a member edit a place once a moderator has approved their claim', async () => {
