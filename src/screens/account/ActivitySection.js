@@ -33,7 +33,7 @@ export default function ActivitySection({ member }) {
       <ListCard>
         <ListRow
           icon="storefront-outline"
-          title={t('profile.myPlaces')}
+          title={t('owner.dashboard.title')}
           subtitle={t('profile.myPlacesHint')}
           onPress={() => navigation.navigate('OwnerDashboard')}
         />

@@ -1,12 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseSignInCode, SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../domain/account.js';
-import Button from '../../components/Button.js';
 import ErrorBanner from '../../components/ErrorBanner.js';
 import FormTextField from '../../components/FormTextField.js';
 import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 import Section from '../../components/Section.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { isolateLeftToRight } from '../../utils/format.js';
 import SignInFrame from './SignInFrame.js';
 
@@ -30,7 +30,6 @@ export default function CodeStep({ signIn }) {
     linkRequest.submit(email);
   }
 
-  const lastWrite = linkRequest.error ? linkRequest : codeSignIn;
   return (
     <SignInFrame
       icon="email-fast"
@@ -38,12 +37,8 @@ export default function CodeStep({ signIn }) {
       message={t('signIn.codeIntro', { email: isolateLeftToRight(email) })}
       footer={
         <>
-          <ErrorBanner error={lastWrite.error} onRetry={lastWrite.retry} />
-          <Button
-            label={t('signIn.confirmCode')}
-            isLoading={codeSignIn.isPending}
-            onPress={redeemCode}
-          />
+          <ErrorBanner error={linkRequest.error} onRetry={resendLink} />
+          <SubmitFooter write={codeSignIn} label={t('signIn.confirmCode')} onSubmit={redeemCode} />
         </>
       }
     >

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { deleteCurrentUser } from '../../api/accounts.js';
-import Button from '../../components/Button.js';
 import { useConfirmation } from '../../components/DialogProvider.js';
-import ErrorBanner from '../../components/ErrorBanner.js';
 import Header from '../../components/Header.js';
 import ListCard from '../../components/ListCard.js';
+import PointList from '../../components/PointList.js';
 import Screen from '../../components/Screen.js';
 import Section from '../../components/Section.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import ExportRow from './ExportRow.js';
-import PointList from './PointList.js';
 import { useSignOut } from './useSignOut.js';
 
 export default function DeleteAccountScreen({ navigation }) {
@@ -36,16 +35,13 @@ export default function DeleteAccountScreen({ navigation }) {
     <Screen
       header={<Header title={t('deleteAccount.title')} />}
       footer={
-        <>
-          <ErrorBanner error={deletion.error} onRetry={deletion.retry} />
-          <Button
-            variant="danger"
-            icon="delete-outline"
-            label={t('deleteAccount.submit')}
-            isLoading={deletion.isPending}
-            onPress={confirmDeletion}
-          />
-        </>
+        <SubmitFooter
+          write={deletion}
+          variant="danger"
+          icon="delete-outline"
+          label={t('deleteAccount.submit')}
+          onSubmit={confirmDeletion}
+        />
       }
     >
       <Section title={t('deleteAccount.removedTitle')}>

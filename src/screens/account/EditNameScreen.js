@@ -1,10 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateCurrentUser } from '../../api/accounts.js';
-import Button from '../../components/Button.js';
-import ErrorBanner from '../../components/ErrorBanner.js';
 import Header from '../../components/Header.js';
 import Screen from '../../components/Screen.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { refreshUser, useMember } from '../../stores/sessionStore.js';
@@ -30,10 +29,12 @@ export default function EditNameScreen() {
     <Screen
       header={<Header title={t('profile.editName')} />}
       footer={
-        <>
-          <ErrorBanner error={nameChange.error} onRetry={nameChange.retry} />
-          <Button label={t('action.save')} isLoading={nameChange.isPending} onPress={saveName} />
-        </>
+        <SubmitFooter
+          write={nameChange}
+          label={t('action.save')}
+          isDisabled={!formState.isDirty}
+          onSubmit={saveName}
+        />
       }
     >
       <DisplayNameField control={control} onSubmitEditing={saveName} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { parseEmail, parseSignInCode } from '../../../domain/account.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
-import ErrorBanner from '../../components/ErrorBanner.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useMember } from '../../stores/sessionStore.js';
 import { useSignInRequestStore } from '../../stores/signInRequestStore.js';
 import EmailField from './EmailField.js';
@@ -40,14 +40,7 @@ export default function LinkStep({ code, signIn, onDiscard }) {
       title={t('signIn.linkTitle')}
       message={t('signIn.linkIntro')}
       footer={
-        <>
-          <ErrorBanner error={codeSignIn.error} onRetry={codeSignIn.retry} />
-          <Button
-            label={t('signIn.confirmCode')}
-            isLoading={codeSignIn.isPending}
-            onPress={confirmEmail}
-          />
-        </>
+        <SubmitFooter write={codeSignIn} label={t('signIn.confirmCode')} onSubmit={confirmEmail} />
       }
     >
       {initialMember && (

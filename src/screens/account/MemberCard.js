@@ -5,6 +5,7 @@ import Badge from '../../components/Badge.js';
 import Column from '../../components/Column.js';
 import HeaderCard from '../../components/HeaderCard.js';
 import IconButton from '../../components/IconButton.js';
+import MemberText from '../../components/MemberText.js';
 import Row from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { isolateLeftToRight } from '../../utils/format.js';
@@ -22,9 +23,9 @@ export default function MemberCard({ member }) {
       <Row gap="md">
         <Avatar name={displayName} />
         <Column isFlexible>
-          <AppText variant="section" color="onHeader" numberOfLines={2}>
+          <MemberText variant="section" color="onHeader" numberOfLines={2}>
             {displayName}
-          </AppText>
+          </MemberText>
           {email && (
             <AppText variant="secondary" color="onHeaderSecondary" numberOfLines={1}>
               {isolateLeftToRight(email)}

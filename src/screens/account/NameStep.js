@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button.js';
-import ErrorBanner from '../../components/ErrorBanner.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import ConsentCheckbox from './ConsentCheckbox.js';
 import DisplayNameField from './DisplayNameField.js';
 import LegalLinks from './LegalLinks.js';
@@ -10,7 +10,7 @@ import SignInFrame from './SignInFrame.js';
 export default function NameStep({ signIn }) {
   const { t } = useTranslation();
   const { registration } = signIn;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { displayName: '', acceptsTerms: false },
   });
   const register = handleSubmit(({ displayName, acceptsTerms }) =>
@@ -23,14 +23,12 @@ export default function NameStep({ signIn }) {
       title={t('signIn.nameTitle')}
       message={t('signIn.nameIntro')}
       footer={
-        <>
-          <ErrorBanner error={registration.error} onRetry={registration.retry} />
-          <Button
-            label={t('signIn.createAccount')}
-            isLoading={registration.isPending}
-            onPress={register}
-          />
-        </>
+        <SubmitFooter
+          write={registration}
+          label={t('signIn.createAccount')}
+          fieldErrors={formState.errors}
+          onSubmit={register}
+        />
       }
     >
       <DisplayNameField control={control} />

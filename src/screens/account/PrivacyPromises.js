@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import PointList from './PointList.js';
+import PointList from '../../components/PointList.js';
 
 export default function PrivacyPromises() {
   const { t } = useTranslation();

@@ -27,7 +27,7 @@ export default function PrivacySection({ isMember }) {
         {isMember && (
           <ListRow
             icon="account-cancel-outline"
-            title={t('profile.blockedMembers')}
+            title={t('block.title')}
             onPress={() => navigation.navigate('BlockedMembers')}
           />
         )}

@@ -30,6 +30,7 @@ export default function ProfileScreen() {
           icon="account-cancel-outline"
           title={t('profile.suspended')}
           message={member.suspensionReason}
+          isMemberText
           action={{ label: t('about.contact'), onPress: () => openPage('/contact') }}
         />
       )}

@@ -18,7 +18,7 @@ export default function FavouritesScreen({ navigation }) {
   const isOffline = useIsOffline();
   const userLocation = useUserLocation();
   const savedPlaces = useFavouritesStore((state) => state.places);
-  const { isSuccess, error, refetch } = useFavouriteSync();
+  const { isLoading, error, refetch } = useFavouriteSync();
   const places = useMemo(
     () =>
       savedPlaces.map((place) => ({
@@ -27,7 +27,7 @@ export default function FavouritesScreen({ navigation }) {
       })),
     [savedPlaces, userLocation],
   );
-  const isListKnown = places.length > 0 || isSuccess || isOffline;
+  const isListKnown = places.length > 0 || isOffline || !(isLoading || error);
 
   return (
     <Screen

@@ -7,12 +7,12 @@ import FormTextField from '../../components/FormTextField.js';
 import OptionList from '../../components/OptionList.js';
 import Screen from '../../components/Screen.js';
 import Section from '../../components/Section.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { usePlace } from '../../hooks/usePlace.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { createLengthRules } from '../../utils/fieldRules.js';
-import PlaceTitleHeader from '../reviews/PlaceTitleHeader.js';
-import SubmitFooter from '../reviews/SubmitFooter.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 
 const REASON_ICONS = {
   closed: 'store-off-outline',
@@ -52,6 +52,7 @@ export default function ReportPlaceScreen({ route }) {
         <SubmitFooter
           write={write}
           label={t('report.submit')}
+          fieldErrors={formState.errors}
           isDisabled={reason === null}
           onSubmit={handleSubmit(({ note }) => write.submit({ reason, note: note.trim() }))}
         />

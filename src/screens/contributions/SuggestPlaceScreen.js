@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { SERVICE_CATEGORIES } from '../../../domain/categories.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { createSuggestion } from '../../api/contributions.js';
-import Banner from '../../components/Banner.js';
 import FormTextField from '../../components/FormTextField.js';
 import Header from '../../components/Header.js';
 import Screen from '../../components/Screen.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 import { createLengthRules } from '../../utils/fieldRules.js';
-import SubmitFooter from '../reviews/SubmitFooter.js';
 import CategoryField from './CategoryField.js';
 import DuplicateWarning from './DuplicateWarning.js';
 import PositionField from './PositionField.js';
@@ -61,21 +60,17 @@ export default function SuggestPlaceScreen() {
       if (fieldName) setError(fieldName, { message: getErrorMessage(error, t) });
     },
   });
-  // The form is long, so the field with the error can be out of sight.
-  const hasFieldErrors = Object.keys(formState.errors).length > 0 && !write.error;
 
   return (
     <Screen
       header={<Header title={t('suggestion.title')} subtitle={t('suggestion.subtitle')} />}
       footer={
-        <>
-          {hasFieldErrors && <Banner tone="danger" message={t('suggestion.incomplete')} />}
-          <SubmitFooter
-            write={write}
-            label={t('suggestion.submit')}
-            onSubmit={handleSubmit((values) => write.submit(toSuggestionInput(values)))}
-          />
-        </>
+        <SubmitFooter
+          write={write}
+          label={t('suggestion.submit')}
+          fieldErrors={formState.errors}
+          onSubmit={handleSubmit((values) => write.submit(toSuggestionInput(values)))}
+        />
       }
     >
       <FormTextField

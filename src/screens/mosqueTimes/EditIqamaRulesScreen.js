@@ -3,7 +3,7 @@ import { IQAMA_PRAYERS } from '../../../domain/mosqueTimes.js';
 import { saveIqamaRules } from '../../api/mosqueTimes.js';
 import Banner from '../../components/Banner.js';
 import { usePlace } from '../../hooks/usePlace.js';
-import { parseTypedTime } from '../../utils/format.js';
+import { joinDetails, parseTypedTime } from '../../utils/format.js';
 import IqamaRuleCard from './IqamaRuleCard.js';
 import TimetableEditor from './TimetableEditor.js';
 
@@ -27,6 +27,17 @@ function toIqamaRules(values) {
   return { iqamaRules: Object.fromEntries(entries) };
 }
 
+function describeIqamaRules({ iqamaRules }, t) {
+  return IQAMA_PRAYERS.filter((prayer) => iqamaRules[prayer]).map((prayer) => {
+    const { time, minutesAfter } = iqamaRules[prayer];
+    const delay = [
+      t('mosqueTimes.iqama.mode.minutesAfter'),
+      t('unit.minutes', { value: minutesAfter }),
+    ];
+    return { title: t(`prayerName.${prayer}`), subtitle: time ?? joinDetails(delay) };
+  });
+}
+
 export default function EditIqamaRulesScreen({ route }) {
   const { placeId } = route.params;
   const { t } = useTranslation();
@@ -37,7 +48,8 @@ export default function EditIqamaRulesScreen({ route }) {
       title={t('mosqueTimes.kind.iqama')}
       toValues={toRuleValues}
       toChanges={toIqamaRules}
-      saveChanges={(body) => saveIqamaRules(placeId, body)}
+      describe={(timetable) => describeIqamaRules(timetable, t)}
+      saveChanges={(body, options) => saveIqamaRules(placeId, body, options)}
     >
       {({ control }) => (
         <>

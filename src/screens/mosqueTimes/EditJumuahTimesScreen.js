@@ -21,6 +21,13 @@ function toJumuahTimes({ times }) {
   return { jumuahTimes: times.map(parseTypedTime).filter(Boolean) };
 }
 
+function describeJumuahTimes({ jumuahTimes }, t) {
+  return jumuahTimes.map((time, index) => ({
+    title: t('mosqueTimes.jumuah.field', { number: index + 1 }),
+    subtitle: time,
+  }));
+}
+
 export default function EditJumuahTimesScreen({ route }) {
   const { placeId } = route.params;
   const { t } = useTranslation();
@@ -30,7 +37,8 @@ export default function EditJumuahTimesScreen({ route }) {
       title={t('mosqueTimes.jumuah.title')}
       toValues={toJumuahValues}
       toChanges={toJumuahTimes}
-      saveChanges={(body) => saveJumuahTimes(placeId, body)}
+      describe={(timetable) => describeJumuahTimes(timetable, t)}
+      saveChanges={(body, options) => saveJumuahTimes(placeId, body, options)}
     >
       {({ control }) => (
         <>

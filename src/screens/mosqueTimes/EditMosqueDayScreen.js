@@ -43,6 +43,20 @@ function toDayTimes({ start, iqama }) {
   return { start: parseTimes(start), iqama: parseTimes(iqama) };
 }
 
+function getFieldLabel(kind, prayer, t) {
+  const name = t(`prayerName.${prayer}`);
+  const hasBothKinds = IQAMA_PRAYERS.includes(prayer);
+  return hasBothKinds ? t(`mosqueTimes.day.field.${kind}`, { prayer: name }) : name;
+}
+
+function describeDayValues(values, t) {
+  return Object.entries(values).flatMap(([kind, times]) =>
+    Object.entries(times)
+      .filter(([, time]) => time)
+      .map(([prayer, time]) => ({ title: getFieldLabel(kind, prayer, t), subtitle: time })),
+  );
+}
+
 export default function EditMosqueDayScreen({ route }) {
   const { placeId, date } = route.params;
   const { t } = useTranslation();
@@ -57,14 +71,12 @@ export default function EditMosqueDayScreen({ route }) {
   }
 
   function renderField(control, kind, prayer) {
-    const name = t(`prayerName.${prayer}`);
-    const hasBothKinds = IQAMA_PRAYERS.includes(prayer);
     return (
       <PrayerTimeField
         control={control}
         name={`${kind}.${prayer}`}
         prayer={prayer}
-        label={hasBothKinds ? t(`mosqueTimes.day.field.${kind}`, { prayer: name }) : name}
+        label={getFieldLabel(kind, prayer, t)}
         hint={prayer === 'jumuah' ? t('mosqueTimes.day.jumuahHint') : undefined}
         validateTime={(_time, values) => findFieldError(kind, prayer, values)}
         style={styles.field}
@@ -79,7 +91,8 @@ export default function EditMosqueDayScreen({ route }) {
       title={formatDate(date, 'weekdayDayMonth')}
       toValues={(timetable) => toDayValues(timetable, date)}
       toChanges={toDayTimes}
-      saveChanges={(body) => saveTimetableDay(placeId, date, body)}
+      describe={(timetable) => describeDayValues(toDayValues(timetable, date), t)}
+      saveChanges={(body, options) => saveTimetableDay(placeId, date, body, options)}
     >
       {({ control }) => (
         <>

@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { TIMETABLE_KINDS } from '../../../domain/mosqueTimes.js';
-import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import Column from '../../components/Column.js';
-import IconTile from '../../components/IconTile.js';
+import ErrorBanner from '../../components/ErrorBanner.js';
 import OptionList from '../../components/OptionList.js';
-import Row from '../../components/Row.js';
+import PointList from '../../components/PointList.js';
 import Screen from '../../components/Screen.js';
 import Section from '../../components/Section.js';
-import { SPACING } from '../../utils/theme.js';
 import RefusalCard from './RefusalCard.js';
 
 const KIND_ICONS = { start: 'clock-outline', iqama: 'account-group-outline' };
@@ -24,8 +19,7 @@ export default function ImportFileStep({
   header,
   kind,
   refusal,
-  errorBanner,
-  isPending,
+  previewWrite,
   onChangeKind,
   onPickFile,
 }) {
@@ -38,12 +32,12 @@ export default function ImportFileStep({
       header={header}
       footer={
         <>
-          {errorBanner}
+          <ErrorBanner error={previewWrite.error} onRetry={previewWrite.retry} />
           <Button
             icon="file-upload-outline"
             label={t(refusal ? 'mosqueTimes.import.chooseOther' : 'mosqueTimes.import.choose')}
             isDisabled={!kind}
-            isLoading={isPending}
+            isLoading={previewWrite.isPending}
             onPress={onPickFile}
           />
         </>
@@ -60,25 +54,18 @@ export default function ImportFileStep({
             description: t(`mosqueTimes.import.kindHint.${value}`),
           }))}
           value={kind}
-          onChange={(value) => !isPending && onChangeKind(value)}
+          onChange={(value) => !previewWrite.isPending && onChangeKind(value)}
         />
       </Section>
       <Section title={t('mosqueTimes.import.tipsTitle')}>
-        <Card style={styles.tips}>
-          {Object.entries(FORMAT_TIPS).map(([tip, icon]) => (
-            <Row key={tip} gap="md">
-              <IconTile icon={icon} color="success" size={36} />
-              <Column isFlexible>
-                <AppText variant="secondary">{t(`mosqueTimes.import.tip.${tip}`)}</AppText>
-              </Column>
-            </Row>
-          ))}
-        </Card>
+        <PointList
+          color="success"
+          points={Object.entries(FORMAT_TIPS).map(([tip, icon]) => ({
+            icon,
+            text: t(`mosqueTimes.import.tip.${tip}`),
+          }))}
+        />
       </Section>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tips: { gap: SPACING.md },
-});

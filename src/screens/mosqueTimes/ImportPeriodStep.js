@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import Screen from '../../components/Screen.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow } from '../../hooks/useNow.js';
-import { addMonths } from './calendarMonth.js';
+import { addMonths } from '../../utils/calendarMonth.js';
 import FileCard from './FileCard.js';
 import Note from './Note.js';
 import OptionGrid from './OptionGrid.js';
@@ -17,8 +17,7 @@ export default function ImportPeriodStep({
   header,
   reading,
   refusal,
-  errorBanner,
-  isPending,
+  previewWrite,
   onRestart,
   onSubmit,
 }) {
@@ -44,15 +43,12 @@ export default function ImportPeriodStep({
       key={refusal?.error.message}
       header={header}
       footer={
-        <>
-          {errorBanner}
-          <Button
-            label={t('action.continue')}
-            isDisabled={missingFields.some((field) => !period[field])}
-            isLoading={isPending}
-            onPress={() => onSubmit(period)}
-          />
-        </>
+        <SubmitFooter
+          write={previewWrite}
+          label={t('action.continue')}
+          isDisabled={missingFields.some((field) => !period[field])}
+          onSubmit={() => onSubmit(period)}
+        />
       }
     >
       {refusal && <RefusalCard {...refusal} />}

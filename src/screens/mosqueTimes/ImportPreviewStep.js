@@ -9,23 +9,25 @@ import Button from '../../components/Button.js';
 import { useConfirmation } from '../../components/DialogProvider.js';
 import HeaderCard from '../../components/HeaderCard.js';
 import Screen from '../../components/Screen.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useWrite } from '../../hooks/useWrite.js';
+import { formatDateRange } from '../../utils/dateRange.js';
 import { SPACING } from '../../utils/theme.js';
+import ReloadFooter from '../owner/conflicts/ReloadFooter.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 import FileCard from './FileCard.js';
-import MosqueHeader from './MosqueHeader.js';
 import PreviewNotices from './PreviewNotices.js';
 import PreviewTable from './PreviewTable.js';
-import SaveErrorBanner from './SaveErrorBanner.js';
-import { formatDateRange } from './timetableMessages.js';
+import { localizeTimetableError } from './timetableMessages.js';
 import WarningCard from './WarningCard.js';
 
 export default function ImportPreviewStep({
   placeId,
   reading,
-  reloadErrorBanner,
+  previewWrite,
   onReload,
   onRestart,
   onSaved,
@@ -39,7 +41,7 @@ export default function ImportPreviewStep({
   const { days, warnings } = isCorrected ? preview.correction : preview;
   const dateRange = { firstDate: days[0].date, lastDate: days.at(-1).date };
   const hasWarnings = warnings.length > 0;
-  const write = useWrite((body) => saveTimetable(placeId, body), {
+  const write = useWrite((body, options) => saveTimetable(placeId, body, options), {
     successMessage: t('mosqueTimes.preview.published'),
     onSuccess: onSaved,
   });
@@ -58,33 +60,39 @@ export default function ImportPreviewStep({
     write.submit({ version: preview.version, kind, days, acknowledgedWarnings });
   }
 
+  const footer =
+    write.error?.code === 'stale_version' ? (
+      <ReloadFooter
+        error={previewWrite.error}
+        isPending={previewWrite.isPending}
+        onReload={onReload}
+      />
+    ) : (
+      <SubmitFooter
+        write={{
+          ...write,
+          error: write.error && localizeTimetableError(write.error, t, formatDate),
+        }}
+        variant={hasWarnings ? 'secondary' : 'primary'}
+        label={t(hasWarnings ? 'mosqueTimes.preview.publishAnyway' : 'mosqueTimes.preview.publish')}
+        onSubmit={publishTimetable}
+      />
+    );
+
   return (
     <Screen
       isHeaderScrolling
       header={
-        <MosqueHeader placeId={placeId} title={t('mosqueTimes.preview.title')}>
+        <PlaceTitleHeader placeId={placeId} title={t('mosqueTimes.preview.title')}>
           <HeaderCard style={styles.summary}>
             <AppText variant="title" color="onHeader">
               {t('mosqueTimes.dayCount', { count: days.length })}
             </AppText>
             <AppText color="onHeaderSecondary">{formatDateRange(dateRange, formatDate)}</AppText>
           </HeaderCard>
-        </MosqueHeader>
+        </PlaceTitleHeader>
       }
-      footer={
-        <>
-          <SaveErrorBanner write={write} onReload={onReload} />
-          {reloadErrorBanner}
-          <Button
-            variant={hasWarnings ? 'secondary' : 'primary'}
-            label={t(
-              hasWarnings ? 'mosqueTimes.preview.publishAnyway' : 'mosqueTimes.preview.publish',
-            )}
-            isLoading={write.isPending}
-            onPress={publishTimetable}
-          />
-        </>
-      }
+      footer={footer}
     >
       {warnings.map((warning) => (
         <WarningCard key={warning.type} warning={warning} />

@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TIMETABLE_LIMITS } from '../../../domain/mosqueTimes.js';
 import { previewTimetable } from '../../api/mosqueTimes.js';
-import ErrorBanner from '../../components/ErrorBanner.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../hooks/useWrite.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 import ImportFileStep from './ImportFileStep.js';
 import ImportPeriodStep from './ImportPeriodStep.js';
 import ImportPreviewStep from './ImportPreviewStep.js';
-import MosqueHeader from './MosqueHeader.js';
 
 // Phones report many types for a CSV file, and the server judges by the content.
 const FILE_TYPES = ['*/*'];
@@ -36,9 +35,12 @@ export default function ImportTimetableScreen({ route }) {
       if (error.status === 422) setRefusal({ error, file });
     },
   });
-  const previewError = previewWrite.error?.status === 422 ? null : previewWrite.error;
-  const previewErrorBanner = <ErrorBanner error={previewError} onRetry={previewWrite.retry} />;
-  const header = <MosqueHeader placeId={placeId} title={t('mosqueTimes.import.title')} />;
+  // A refused file has its own card, so the footer shows only the other errors.
+  const footerWrite = {
+    ...previewWrite,
+    error: previewWrite.error?.status === 422 ? null : previewWrite.error,
+  };
+  const header = <PlaceTitleHeader placeId={placeId} title={t('mosqueTimes.import.title')} />;
 
   function restartImport() {
     previewWrite.reset();
@@ -60,7 +62,7 @@ export default function ImportTimetableScreen({ route }) {
   function pickFile() {
     documentPicker.pickDocument(FILE_TYPES).then(
       (file) => file && readFile(file),
-      () => showToast(t('mosqueTimes.import.pickFailed'), { isError: true }),
+      () => showToast(t('owner.attachment.unreadable'), { isError: true }),
     );
   }
 
@@ -71,7 +73,7 @@ export default function ImportTimetableScreen({ route }) {
         key={preview.version}
         placeId={placeId}
         reading={reading}
-        reloadErrorBanner={previewErrorBanner}
+        previewWrite={footerWrite}
         onReload={() => previewWrite.submit(request)}
         onRestart={restartImport}
         onSaved={() => leaveScreen()}
@@ -79,12 +81,7 @@ export default function ImportTimetableScreen({ route }) {
     );
   }
 
-  const stepProps = {
-    header,
-    refusal,
-    errorBanner: previewErrorBanner,
-    isPending: previewWrite.isPending,
-  };
+  const stepProps = { header, refusal, previewWrite: footerWrite };
   if (reading) {
     return (
       <ImportPeriodStep

@@ -11,8 +11,8 @@ import Screen from '../../components/Screen.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { usePlace } from '../../hooks/usePlace.js';
 import { isolateLeftToRight, joinDetails } from '../../utils/format.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 import CoverageCard from './CoverageCard.js';
-import MosqueHeader from './MosqueHeader.js';
 import MosqueTimesSection from './MosqueTimesSection.js';
 import { useTimetableMonth } from './useTimetableMonth.js';
 
@@ -79,11 +79,11 @@ export default function ManageMosqueTimesScreen({ navigation, route }) {
     <Screen
       isHeaderScrolling
       header={
-        <MosqueHeader placeId={placeId} title={t('mosqueTimes.hub.title')}>
+        <PlaceTitleHeader placeId={placeId} title={t('mosqueTimes.hub.title')}>
           {query.data && (
             <CoverageCard today={query.data.today} coverage={query.data.coverage.start} />
           )}
-        </MosqueHeader>
+        </PlaceTitleHeader>
       }
       onRefresh={() => Promise.all([query.refetch(), placeQuery.refetch()])}
     >

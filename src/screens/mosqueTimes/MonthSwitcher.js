@@ -4,7 +4,7 @@ import Column from '../../components/Column.js';
 import IconButton from '../../components/IconButton.js';
 import Row from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { addMonths } from './calendarMonth.js';
+import { addMonths } from '../../utils/calendarMonth.js';
 
 /** `firstMonth` and `lastMonth` are optional bounds. */
 export default function MonthSwitcher({ month, firstMonth, lastMonth, isOnHeader, onChange }) {

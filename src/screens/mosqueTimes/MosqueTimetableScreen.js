@@ -6,9 +6,9 @@ import Column from '../../components/Column.js';
 import QueryView from '../../components/QueryView.js';
 import Screen from '../../components/Screen.js';
 import SegmentedControl from '../../components/SegmentedControl.js';
-import { listMonthDates } from './calendarMonth.js';
+import { listMonthDates } from '../../utils/calendarMonth.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 import MonthSwitcher from './MonthSwitcher.js';
-import MosqueHeader from './MosqueHeader.js';
 import Note from './Note.js';
 import TimetableGrid from './TimetableGrid.js';
 import { useTimetableMonth } from './useTimetableMonth.js';
@@ -22,13 +22,13 @@ export default function MosqueTimetableScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <MosqueHeader placeId={placeId} title={t('mosqueTimes.month.title')}>
+        <PlaceTitleHeader placeId={placeId} title={t('mosqueTimes.month.title')}>
           <MonthSwitcher
             month={month}
             isOnHeader
             onChange={(nextMonth) => navigation.setParams({ month: nextMonth })}
           />
-        </MosqueHeader>
+        </PlaceTitleHeader>
       }
       onRefresh={query.refetch}
     >

@@ -19,7 +19,7 @@ export default function PrayerTimeField({
 }) {
   const { t } = useTranslation();
 
-  function validate(text, formValues) {
+  function validateText(text, formValues) {
     if (text.trim() === '') return !isRequired || t('form.invalidTime');
     const time = parseTypedTime(text);
     if (!time) return t('form.invalidTime');
@@ -30,7 +30,7 @@ export default function PrayerTimeField({
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name, rules: { validate } });
+  } = useController({ control, name, rules: { validate: validateText } });
   return (
     <TimeField
       ref={ref}

@@ -1,28 +1,31 @@
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.js';
 import { useConfirmation } from '../../components/DialogProvider.js';
 import Screen from '../../components/Screen.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../hooks/useWrite.js';
-import SaveErrorBanner from './SaveErrorBanner.js';
-import { getWarningMessage } from './timetableMessages.js';
+import ConflictFooter from '../owner/conflicts/ConflictFooter.js';
+import { getWarningMessage, localizeTimetableError } from './timetableMessages.js';
 
-/** See TimetableEditor. The form keeps the `version` that its values were read from. */
+/** TimetableEditor once the timetable has loaded. */
 export default function TimetableForm({
   header,
-  query,
+  timetable,
+  fetchTimetable,
   toValues,
   toChanges,
+  describe,
   saveChanges,
+  onTimetableChange,
   children,
 }) {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
   const askConfirmation = useConfirmation();
-  const readValues = (timetable) => ({ ...toValues(timetable), version: timetable.version });
-  const form = useForm({ defaultValues: readValues(query.data) });
-  const { isDirty, defaultValues } = form.formState;
+  const form = useForm({ defaultValues: toValues(timetable) });
+  const { isDirty, errors } = form.formState;
   const leaveScreen = useUnsavedChangesGuard(isDirty);
 
   const write = useWrite(saveChanges, {
@@ -45,32 +48,39 @@ export default function TimetableForm({
     },
   });
 
-  // The editor opens on the cached copy, which a newer one replaces until the user types.
-  useEffect(() => {
-    if (!isDirty && query.data.version !== defaultValues.version)
-      form.reset(readValues(query.data));
-  });
+  const submitForm = form.handleSubmit((values) =>
+    write.submit({ ...toChanges(values), version: timetable.version }),
+  );
 
-  async function loadLatestVersion() {
-    const { data, isSuccess } = await query.refetch();
-    if (!isSuccess) return;
-    form.reset(readValues(data));
+  function rebaseForm(latestTimetable) {
+    onTimetableChange(latestTimetable);
     write.reset();
   }
 
-  const submitForm = form.handleSubmit((values) =>
-    write.submit({ ...toChanges(values), version: values.version }),
-  );
+  const footer =
+    write.error?.code === 'stale_version' ? (
+      <ConflictFooter
+        copy={timetable}
+        fetchCopy={fetchTimetable}
+        describe={describe}
+        onRebase={rebaseForm}
+        onDiscard={(latestTimetable) => form.reset(toValues(latestTimetable))}
+      />
+    ) : (
+      <SubmitFooter
+        write={{
+          ...write,
+          error: write.error && localizeTimetableError(write.error, t, formatDate),
+        }}
+        label={t('action.save')}
+        fieldErrors={errors}
+        isDisabled={!isDirty}
+        onSubmit={submitForm}
+      />
+    );
+
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          <SaveErrorBanner write={write} onReload={loadLatestVersion} />
-          <Button label={t('action.save')} isLoading={write.isPending} onPress={submitForm} />
-        </>
-      }
-    >
+    <Screen header={header} footer={footer}>
       {children(form)}
     </Screen>
   );

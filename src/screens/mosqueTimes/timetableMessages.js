@@ -1,23 +1,29 @@
+import { formatDateRange } from '../../utils/dateRange.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
 import { joinDetails } from '../../utils/format.js';
 
 const LISTED_RANGE_COUNT = 6;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-/** Translates a timetable error, whose details name prayers and dates by their API values. */
-export function getTimetableErrorMessage({ code, details = {} }, t, formatDate) {
-  const { prayer, previousPrayer, date, limitName, limit } = details;
-  if (code === 'timetable_too_large') {
-    const shownLimit = limitName.endsWith('Bytes') ? limit / BYTES_PER_MEGABYTE : limit;
-    return t(`mosqueTimes.limit.${limitName}`, { limit: shownLimit });
-  }
-  const shownDetails = {
+/** Returns `error` with the prayers and dates of its details in the user's language. */
+export function localizeTimetableError({ code, status, details = {} }, t, formatDate) {
+  const { prayer, previousPrayer, date } = details;
+  const localizedDetails = {
     ...details,
     prayer: prayer && t(`prayerName.${prayer}`),
     previousPrayer: previousPrayer && t(`prayerName.${previousPrayer}`),
     date: date && formatDate(date),
   };
-  return getErrorMessage({ code, details: shownDetails }, t);
+  return { code, status, details: localizedDetails };
+}
+
+export function getTimetableErrorMessage(error, t, formatDate) {
+  if (error.code !== 'timetable_too_large') {
+    return getErrorMessage(localizeTimetableError(error, t, formatDate), t);
+  }
+  const { limitName, limit } = error.details;
+  const shownLimit = limitName.endsWith('Bytes') ? limit / BYTES_PER_MEGABYTE : limit;
+  return t(`mosqueTimes.limit.${limitName}`, { limit: shownLimit });
 }
 
 /** Returns the message for a result of findTimeFault. */
@@ -31,12 +37,6 @@ export function formatCellPosition({ sheet, row, column } = {}, t) {
   if (!row) return '';
   const key = column ? 'mosqueTimes.refusal.cell' : 'mosqueTimes.refusal.row';
   return joinDetails([sheet, t(key, { row, column })]);
-}
-
-export function formatDateRange({ firstDate, lastDate }, formatDate) {
-  if (firstDate === lastDate) return formatDate(firstDate);
-  const isOneYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
-  return `${formatDate(firstDate, isOneYear ? 'short' : 'medium')} – ${formatDate(lastDate)}`;
 }
 
 export function formatWarningDates({ dateRanges }, t, formatDate) {

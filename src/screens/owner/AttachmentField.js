@@ -90,7 +90,7 @@ export default function AttachmentField({ control, name, label, hint, acceptsPdf
         >
           <IconTile icon={acceptsPdf ? 'file-document-plus-outline' : 'camera-plus-outline'} />
           <AppText variant="label" color="primary" isCentered>
-            {acceptsPdf ? t('owner.attachment.addPhotoOrPdf') : t('owner.attachment.addPhoto')}
+            {acceptsPdf ? t('owner.attachment.addPhotoOrPdf') : t('media.addPhoto')}
           </AppText>
         </Touchable>
       )}

@@ -4,12 +4,12 @@ import IconTile from '../../components/IconTile.js';
 import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 import Screen from '../../components/Screen.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../hooks/useWrite.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 import PhotoField from './PhotoField.js';
-import PlaceTitleHeader from './PlaceTitleHeader.js';
 import PublicNameNotice from './PublicNameNotice.js';
-import SubmitFooter from './SubmitFooter.js';
 import { usePhotoDraft } from './usePhotoDraft.js';
 
 export default function AddPhotosScreen({ route }) {

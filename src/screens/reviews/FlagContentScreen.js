@@ -7,8 +7,8 @@ import Header from '../../components/Header.js';
 import OptionList from '../../components/OptionList.js';
 import Screen from '../../components/Screen.js';
 import Section from '../../components/Section.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useWrite } from '../../hooks/useWrite.js';
-import SubmitFooter from './SubmitFooter.js';
 
 const REASON_ICONS = {
   offensive: 'message-alert-outline',
@@ -23,7 +23,7 @@ export default function FlagContentScreen({ navigation, route }) {
   const [reason, setReason] = useState(null);
   const write = useWrite(flagContent, {
     successMessage: t('flag.done'),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => navigation.isFocused() && navigation.goBack(),
   });
 
   return (

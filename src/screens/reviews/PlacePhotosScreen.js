@@ -7,9 +7,9 @@ import PagedList from '../../components/PagedList.js';
 import Screen from '../../components/Screen.js';
 import { requireSignIn } from '../../navigation/signInFlow.js';
 import { SPACING } from '../../utils/theme.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 import PhotoThumbnail from './PhotoThumbnail.js';
 import PlacePhotoViewer from './PlacePhotoViewer.js';
-import PlaceTitleHeader from './PlaceTitleHeader.js';
 import { PHOTO_COLUMN_COUNT, usePhotoTileSize } from './usePhotoTileSize.js';
 import { usePlacePhotos } from './useReviewQueries.js';
 

@@ -3,7 +3,7 @@ import EmptyState from '../../components/EmptyState.js';
 import PagedList from '../../components/PagedList.js';
 import Screen from '../../components/Screen.js';
 import { usePlace } from '../../hooks/usePlace.js';
-import PlaceTitleHeader from './PlaceTitleHeader.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 import RatingSummary from './RatingSummary.js';
 import ReviewItem from './ReviewItem.js';
 import { usePlaceReviews } from './useReviewQueries.js';

@@ -7,5 +7,8 @@ export default function PublicNameNotice({ kind }) {
   const { t } = useTranslation();
   // Unlike useMember, this keeps its value while the session is expired.
   const name = useSessionStore((state) => state.user?.displayName);
-  return name ? <Banner icon="earth" message={t(`${kind}.publicNotice`, { name })} /> : null;
+  if (!name) return null;
+  const message =
+    kind === 'review' ? t('review.publicNotice', { name }) : t('photo.publicNotice', { name });
+  return <Banner icon="earth" message={message} />;
 }

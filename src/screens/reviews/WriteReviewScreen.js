@@ -6,14 +6,14 @@ import { createReview, updateReview } from '../../api/reviews.js';
 import Banner from '../../components/Banner.js';
 import FormTextField from '../../components/FormTextField.js';
 import Screen from '../../components/Screen.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { createLengthRules } from '../../utils/fieldRules.js';
+import PlaceTitleHeader from '../place/PlaceTitleHeader.js';
 import PhotoField from './PhotoField.js';
-import PlaceTitleHeader from './PlaceTitleHeader.js';
 import PublicNameNotice from './PublicNameNotice.js';
 import RatingField from './RatingField.js';
-import SubmitFooter from './SubmitFooter.js';
 import { usePhotoDraft } from './usePhotoDraft.js';
 import { useOwnReview } from './useReviewQueries.js';
 
@@ -60,6 +60,7 @@ export default function WriteReviewScreen({ route }) {
         <SubmitFooter
           write={write}
           label={ownReview ? t('action.save') : t('review.submit')}
+          fieldErrors={formState.errors}
           progress={draft.progress}
           onSubmit={submitForm}
         />

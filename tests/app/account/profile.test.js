@@ -86,7 +86,7 @@ describe('account deletion', () => {
   it('ends on the Profile of a guest', async () => {
     await openProfile({ user: await backend.createTestUser() });
     await confirmDeletion();
-    await screen.findByText('Your account has been deleted.');
+    await screen.findByText('Your account has been deleted');
     expect(navigationRef.getCurrentRoute().name).toBe('Profile');
     expect(screen.getByText(GUEST_TITLE)).toBeOnTheScreen();
     expect(await backend.queryRows('SELECT FROM users')).toEqual([]);

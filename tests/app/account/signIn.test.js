@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/navigationRef.js';
 import { useSessionStore } from '../../../src/stores/sessionStore.js';
 import { createTestServices, launchApp, renderApp } from '../../support/renderApp.js';
@@ -39,6 +39,16 @@ describe('by e-mail', () => {
     await screen.findByText(/This code or link is wrong/);
     await enterCode(code.toLowerCase());
     expect(await screen.findByText(SIGNED_IN_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('requests one mail when the Go key is pressed twice', async () => {
+    const { httpAdapter } = await renderApp(backend, { route: 'SignIn' });
+    httpAdapter.intercept = () => new Promise(() => {});
+    await typeText('E-mail address', EMAIL);
+    await act(async () => fireEvent(screen.getByLabelText('E-mail address'), 'submitEditing'));
+    await screen.findByRole('button', { name: 'Send me a link', busy: true });
+    await act(async () => fireEvent(screen.getByLabelText('E-mail address'), 'submitEditing'));
+    expect(httpAdapter.requests.filter(({ url }) => url === '/auth/email-links')).toHaveLength(1);
   });
 
   it('does not register a member who has not agreed to the terms', async () => {
@@ -116,7 +126,7 @@ describe('after a 401', () => {
   it('sends the kept input once the same member has signed in', async () => {
     await saveNameWithExpiredSession();
     await signInByEmail(backend, EMAIL);
-    await screen.findByText('Your name is saved.');
+    await screen.findByText('Your name is saved');
     expect(await countUsersWithTypedName()).toEqual([{ count: 1 }]);
   });
 

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { navigationRef } from '../../../src/navigation/navigationRef.js';
 import { createNetworkError, createTimeoutError } from '../../support/createTestHttpAdapter.js';
 import { navigateTo, renderApp } from '../../support/renderApp.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
@@ -201,4 +202,21 @@ describe('Blocked members', () => {
     await navigateTo('PlaceDetail', { placeId: place.id });
     expect(await screen.findByText(TEXT)).toBeOnTheScreen();
   });
+});
+
+it('stays on the place when a flag is accepted after the member has gone back', async () => {
+  const review = await backend.addReview(place, { text: TEXT });
+  const { httpAdapter } = await openPlace();
+  await navigateTo('FlagContent', { reviewId: review.id });
+  await pressText('Spam or advertising');
+  let resumeRequest;
+  const resumption = new Promise((resolve) => (resumeRequest = resolve));
+  httpAdapter.intercept = (_config, send) => resumption.then(send);
+  await pressText('Send to a moderator');
+  await act(async () => navigationRef.goBack());
+
+  resumeRequest();
+
+  await screen.findByText('Thank you. A moderator will take a look.');
+  expect(navigationRef.getCurrentRoute().name).toBe('PlaceDetail');
 });

@@ -119,4 +119,18 @@ export const SCENES = [
     act: ({ page }) => pressButton(page, 'Delete my account'),
   },
   { name: 'about', prepare: async () => ({ route: 'About' }) },
+  {
+    name: 'crash',
+    async act({ page }) {
+      await page.evaluate(() => {
+        // React logs the error that it hands to the boundary.
+        console.error = () => {};
+        globalThis.preview.services.system.getTimeZone = () => {
+          throw new Error('Sample rendering error');
+        };
+        globalThis.preview.navigationRef.navigate('Tabs', { screen: 'Profile' });
+      });
+      await page.getByRole('button', { name: 'Start again' }).waitFor();
+    },
+  },
 ];

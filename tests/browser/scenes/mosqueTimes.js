@@ -91,6 +91,16 @@ export const SCENES = [
   createDayScene('warning', '16:20'),
   { name: 'jumuah', prepare: prepareMosque('EditJumuahTimes'), apiStates: ['error'] },
   {
+    name: 'jumuah-conflict',
+    prepare: prepareMosque('EditJumuahTimes'),
+    async act({ page, backend }) {
+      await page.getByLabel('Jumu‘ah 1').fill('13:00');
+      await backend.queryRows("UPDATE places SET version = version + 1, jumuah_times = '{13:45}'");
+      await page.getByRole('button', { name: 'Save' }).click();
+      await page.getByRole('button', { name: 'Load the latest version' }).click();
+    },
+  },
+  {
     name: 'iqama',
     prepare: prepareMosque('EditIqamaRules', {
       iqamaRules: { fajr: { minutesAfter: 20 }, dhuhr: { time: '12:30' } },

@@ -1,4 +1,4 @@
-import { listChangedRows } from '../../../src/screens/owner/editors/changedRows.js';
+import { listChangedRows } from '../../../src/screens/owner/conflicts/changedRows.js';
 
 const SOUP = { title: 'Soup', subtitle: '€6.00' };
 const KEBAB = { title: 'Kebab', subtitle: '€16.50' };

@@ -3,11 +3,10 @@ import { getLocalTime } from '../../../../domain/timeZones.js';
 import Banner from '../../../components/Banner.js';
 import Button from '../../../components/Button.js';
 import EmptyState from '../../../components/EmptyState.js';
-import Header from '../../../components/Header.js';
 import QueryView from '../../../components/QueryView.js';
 import Screen from '../../../components/Screen.js';
-import { useFormat } from '../../../hooks/useFormat.js';
 import { useNow } from '../../../hooks/useNow.js';
+import PlaceTitleHeader from '../../place/PlaceTitleHeader.js';
 import { useListing } from '../useListing.js';
 import CertificateCard from './CertificateCard.js';
 import CertificateImage from './CertificateImage.js';
@@ -16,7 +15,6 @@ import { getCertificateState } from './certificateState.js';
 export default function ManageCertificateScreen({ navigation, route }) {
   const { placeId } = route.params;
   const { t } = useTranslation();
-  const { formatName } = useFormat();
   const now = useNow();
   const query = useListing(placeId);
   const openForm = () => navigation.navigate('SubmitCertificate', { placeId });
@@ -54,12 +52,7 @@ export default function ManageCertificateScreen({ navigation, route }) {
   return (
     <Screen
       onRefresh={query.refetch}
-      header={
-        <Header
-          title={t('owner.section.certificate')}
-          subtitle={query.data && formatName(query.data)}
-        />
-      }
+      header={<PlaceTitleHeader placeId={placeId} title={t('owner.section.certificate')} />}
       footer={
         query.data?.certificates.length > 0 && (
           <Button label={t('owner.certificate.replace')} onPress={openForm} />

@@ -6,10 +6,10 @@ import { fetchClaimStatus, submitClaim } from '../../../api/ownership.js';
 import Header from '../../../components/Header.js';
 import QueryView from '../../../components/QueryView.js';
 import Screen from '../../../components/Screen.js';
+import SubmitFooter from '../../../components/SubmitFooter.js';
 import { usePlace } from '../../../hooks/usePlace.js';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import SubmitFooter from '../../reviews/SubmitFooter.js';
 import PlaceHeaderCard from '../PlaceHeaderCard.js';
 import ClaimFields from './ClaimFields.js';
 import ClaimOutcome from './ClaimOutcome.js';
@@ -56,6 +56,7 @@ export default function ClaimPlaceScreen({ route }) {
           <SubmitFooter
             write={write}
             label={t('owner.claim.send')}
+            fieldErrors={formState.errors}
             progress={write.isPending ? uploadProgress : null}
             onSubmit={submitForm}
           />

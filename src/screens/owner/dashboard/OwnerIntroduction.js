@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState.js';
-import IconTile from '../../../components/IconTile.js';
-import ListCard from '../../../components/ListCard.js';
-import ListRow from '../../../components/ListRow.js';
+import PointList from '../../../components/PointList.js';
 import { openTab } from '../../../navigation/navigationRef.js';
 
 const BENEFIT_ICONS = {
@@ -26,15 +24,13 @@ export default function OwnerIntroduction() {
           onPress: () => openTab('Search'),
         }}
       />
-      <ListCard>
-        {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
-          <ListRow
-            key={benefit}
-            leading={<IconTile icon={icon} size={36} />}
-            title={t(`owner.benefit.${benefit}`)}
-          />
-        ))}
-      </ListCard>
+      <PointList
+        color="primary"
+        points={Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => ({
+          icon,
+          text: t(`owner.benefit.${benefit}`),
+        }))}
+      />
     </>
   );
 }

@@ -6,11 +6,11 @@ import FormTextField from '../../../components/FormTextField.js';
 import IconTile from '../../../components/IconTile.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { useToday } from '../../../hooks/useToday.js';
+import { formatDateRange } from '../../../utils/dateRange.js';
 import { createLengthRules } from '../../../utils/fieldRules.js';
 import { joinDetails } from '../../../utils/format.js';
 import FormDateField from './FormDateField.js';
 import ItemListFields from './ItemListFields.js';
-import { formatPeriod, getPeriodState } from './periods.js';
 
 const DEFAULT_DAY_COUNT = 7;
 const STATE_TILES = {
@@ -18,6 +18,11 @@ const STATE_TILES = {
   current: { icon: 'eye-outline', color: 'success' },
   ended: { icon: 'eye-off-outline', color: 'textSecondary' },
 };
+
+function getPeriodState({ firstDate, lastDate }, today) {
+  if (today < firstDate) return 'scheduled';
+  return today <= lastDate ? 'current' : 'ended';
+}
 
 /** Edits offers or announcements: items with a title, a period and, with `hasBody`, a text. */
 export default function DatedItemFields({ form, listing, hasBody = false, ...listProps }) {
@@ -31,7 +36,7 @@ export default function DatedItemFields({ form, listing, hasBody = false, ...lis
     return {
       leading: <IconTile {...STATE_TILES[state]} size={36} />,
       title: item.title.trim(),
-      subtitle: joinDetails([t(`owner.period.${state}`), formatPeriod(item, formatDate)]),
+      subtitle: joinDetails([t(`owner.period.${state}`), formatDateRange(item, formatDate)]),
     };
   }
 

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchListing } from '../../../api/ownership.js';
-import Header from '../../../components/Header.js';
 import QueryView from '../../../components/QueryView.js';
 import Screen from '../../../components/Screen.js';
+import PlaceTitleHeader from '../../place/PlaceTitleHeader.js';
+import { useEditedCopy } from '../conflicts/useEditedCopy.js';
 import ListingForm from './ListingForm.js';
 
 /**
@@ -20,35 +19,31 @@ import ListingForm from './ListingForm.js';
  * @property {Record<string, string>} [fieldsByErrorCode] the field beside which a refusal shows
  */
 
-/**
- * The screen of an editor. It loads the listing from the server, never from a cache, and renders
- * `children({ form, listing })` inside the form.
- */
+/** The screen of an editor. It loads the listing and renders `children({ form, listing })`. */
 export default function ListingEditor({ placeId, sectionForm, ...formProps }) {
   const { t } = useTranslation();
-  // Held outside the query cache, so that no refetch or expired session resets the form.
-  const [listing, setListing] = useState(null);
-  const query = useQuery({
-    queryKey: ['listingEditor', placeId, sectionForm.section],
-    queryFn: ({ signal }) => fetchListing(placeId, { signal }),
-    enabled: listing === null,
-    gcTime: 0,
-  });
-  if (listing === null && query.data) setListing(query.data);
+  const { query, copy, setCopy } = useEditedCopy(
+    ['listingEditor', placeId, sectionForm.section],
+    (options) => fetchListing(placeId, options),
+  );
 
-  if (listing) {
+  if (copy) {
     return (
       <ListingForm
-        listing={listing}
+        listing={copy}
         sectionForm={sectionForm}
-        onListingChange={setListing}
+        onListingChange={setCopy}
         {...formProps}
       />
     );
   }
   return (
-    <Screen header={<Header title={t(`owner.section.${sectionForm.section}`)} />}>
-      <QueryView query={query}>{() => null}</QueryView>
+    <Screen
+      header={
+        <PlaceTitleHeader placeId={placeId} title={t(`owner.section.${sectionForm.section}`)} />
+      }
+    >
+      <QueryView query={query} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { parsePrice } from '../../../../domain/prices.js';
+import { formatDateRange } from '../../../utils/dateRange.js';
 import { isolateLeftToRight, joinDetails } from '../../../utils/format.js';
-import { formatPeriod } from './periods.js';
 
 /** @typedef {import('./ListingEditor.js').SectionForm} SectionForm */
 
@@ -85,7 +85,7 @@ function createDatedItemsForm(section, firstDateField, lastDateField) {
     describe: (listing, { formatDate }) =>
       listing[section].map(toItem).map((item) => ({
         title: item.title,
-        subtitle: joinDetails([formatPeriod(item, formatDate), item.body]),
+        subtitle: joinDetails([formatDateRange(item, formatDate), item.body]),
       })),
   };
 }

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits.js';
 import { createReply, updateReply } from '../../../api/ownership.js';
 import FormTextField from '../../../components/FormTextField.js';
-import Header from '../../../components/Header.js';
 import ReviewCard from '../../../components/ReviewCard.js';
 import Screen from '../../../components/Screen.js';
+import SubmitFooter from '../../../components/SubmitFooter.js';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { createLengthRules } from '../../../utils/fieldRules.js';
-import SubmitFooter from '../../reviews/SubmitFooter.js';
+import PlaceTitleHeader from '../../place/PlaceTitleHeader.js';
+import ReviewPhotos from '../../reviews/ReviewPhotos.js';
 
 export default function ReplyToReviewScreen({ route }) {
   const { review } = route.params;
@@ -33,11 +34,16 @@ export default function ReplyToReviewScreen({ route }) {
       },
     },
   );
-  const submitForm = handleSubmit((values) => write.submit(values));
+  const submitForm = handleSubmit(({ text }) => write.submit({ text: text.trim() }));
 
   return (
     <Screen
-      header={<Header title={hasReply ? t('owner.reply.edit') : t('owner.reply.title')} />}
+      header={
+        <PlaceTitleHeader
+          placeId={review.placeId}
+          title={hasReply ? t('owner.reply.edit') : t('owner.reply.title')}
+        />
+      }
       footer={
         <SubmitFooter
           write={write}
@@ -46,7 +52,9 @@ export default function ReplyToReviewScreen({ route }) {
         />
       }
     >
-      <ReviewCard review={{ ...review, ownerReply: concurrentReply }} />
+      <ReviewCard review={{ ...review, ownerReply: concurrentReply }}>
+        <ReviewPhotos review={review} />
+      </ReviewCard>
       <FormTextField
         control={control}
         name="text"

@@ -7,7 +7,7 @@ import PagedList from '../../../components/PagedList.js';
 import Screen from '../../../components/Screen.js';
 import SegmentedControl from '../../../components/SegmentedControl.js';
 import { usePagedQuery } from '../../../hooks/usePagedQuery.js';
-import PlaceTitleHeader from '../../reviews/PlaceTitleHeader.js';
+import PlaceTitleHeader from '../../place/PlaceTitleHeader.js';
 import ReviewItem from '../../reviews/ReviewItem.js';
 
 export default function ReviewInboxScreen({ navigation, route }) {
@@ -42,7 +42,7 @@ export default function ReviewInboxScreen({ navigation, route }) {
   ) : (
     <EmptyState
       icon="message-star-outline"
-      title={t('owner.inbox.emptyTitle')}
+      title={t('review.emptyTitle')}
       message={t('owner.inbox.emptyMessage')}
       action={{
         label: t('owner.manage.viewPage'),

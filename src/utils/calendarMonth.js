@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from '../../../domain/calendarDate.js';
+import { addDays, countDaysBetween } from '../../domain/calendarDate.js';
 
 // A calendar month is a 'YYYY-MM' string.
 

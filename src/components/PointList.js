@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
-import Column from '../../components/Column.js';
-import IconTile from '../../components/IconTile.js';
-import Row from '../../components/Row.js';
-import { SPACING } from '../../utils/theme.js';
+import { SPACING } from '../utils/theme.js';
+import AppText from './AppText.js';
+import Card from './Card.js';
+import Column from './Column.js';
+import IconTile from './IconTile.js';
+import Row from './Row.js';
 
 /** A card of short statements. `points` are `{ icon, text }`. */
 export default function PointList({ points, color, stripeColor }) {
@@ -12,7 +12,7 @@ export default function PointList({ points, color, stripeColor }) {
     <Card stripeColor={stripeColor} style={styles.card}>
       {points.map(({ icon, text }) => (
         <Row key={icon} gap="md">
-          <IconTile icon={icon} color={color} size={34} />
+          <IconTile icon={icon} color={color} size={36} />
           <Column isFlexible>
             <AppText variant="secondary">{text}</AppText>
           </Column>

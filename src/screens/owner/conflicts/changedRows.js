@@ -1,5 +1,5 @@
 /**
- * Compares two results of a SectionForm's `describe`. Returns the rows that are new or changed,
+ * Compares two results of an editor's `describe`. Returns the rows that are new or changed,
  * then the removed ones with `removedLabel`. A change of order alone gives every latest row.
  */
 export function listChangedRows(previousRows, latestRows, removedLabel) {
