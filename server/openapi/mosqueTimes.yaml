@@ -23,6 +23,7 @@ paths:
       description: Times that do not match the sun give 422 timetable_unacknowledged with details.warnings.
       parameters:
         - $ref: './common.yaml#/parameters/Id'
+        - $ref: './common.yaml#/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -92,6 +93,7 @@ paths:
       parameters:
         - $ref: './common.yaml#/parameters/Id'
         - { name: date, in: path, required: true, schema: { $ref: './common.yaml#/schemas/Date' } }
+        - $ref: './common.yaml#/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -115,6 +117,7 @@ paths:
       summary: Replace the weekly Jumu'ah times
       parameters:
         - $ref: './common.yaml#/parameters/Id'
+        - $ref: './common.yaml#/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -140,6 +143,7 @@ paths:
       summary: Replace the iqama rules
       parameters:
         - $ref: './common.yaml#/parameters/Id'
+        - $ref: './common.yaml#/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:

@@ -20,7 +20,12 @@ export function createMosqueTimeRouter({ database, clock }) {
   const previewLimiter = createRateLimiter(database, PREVIEW_RATE_LIMIT);
 
   function readAccess(request) {
-    return { user: requireActiveMember(request), placeId: request.params.id, now: clock.now() };
+    return {
+      user: requireActiveMember(request),
+      placeId: request.params.id,
+      now: clock.now(),
+      idempotencyKey: request.get('Idempotency-Key'),
+    };
   }
 
   router.get(BASE_PATH, async (request, response) => {

@@ -1,6 +1,7 @@
 import { TIMETABLE_KINDS } from '../../../domain/mosqueTimes.js';
 import { getLocalTime } from '../../../domain/timeZones.js';
 import { assertPlaceEditor, isModerator } from '../accounts/authorization.js';
+import { createOnce } from '../database/idempotency.js';
 import { UnprocessableError } from '../errors.js';
 import { recordDecision } from '../moderation/decisionLog.js';
 import { getPlace, lockPlace } from '../places/placeQueries.js';
@@ -22,7 +23,7 @@ import {
 } from './timetableRules.js';
 import { checkTimetable } from './timetableWarnings.js';
 
-// `access` is `{ user, placeId, now }`.
+// `access` is `{ user, placeId, now, idempotencyKey }`.
 
 async function loadMosque(loadPlace, database, { user, placeId }) {
   const place = await loadPlace(database, placeId, { includeHidden: isModerator(user) });
@@ -37,17 +38,29 @@ export function getEditableMosque(database, access) {
   return loadMosque(getPlace, database, access);
 }
 
-/** Runs `saveChanges(transaction, place)` on the locked mosque and returns its new `version`. */
+/**
+ * Runs `saveChanges(transaction, place)` on the locked mosque and returns its new `version`. A
+ * retry with the same key succeeds although its version is stale by then.
+ */
 function editMosque(database, access, version, saveChanges) {
   return database.runTransaction(async (transaction) => {
     const place = await loadMosque(lockPlace, transaction, access);
-    assertCurrentVersion(place, version);
-    await saveChanges(transaction, place);
-    await editPlace(transaction, place, {}, access.now);
-    if (place.ownerId !== access.user.id) {
-      const decision = { moderatorId: access.user.id, action: 'edit_place', reason: '' };
-      await recordDecision(transaction, { ...decision, placeId: place.id, now: access.now });
-    }
+    const { user, idempotencyKey } = access;
+    const request = {
+      userId: user.id,
+      operation: `editMosque ${place.id} ${version}`,
+      idempotencyKey,
+    };
+    await createOnce(transaction, request, async () => {
+      assertCurrentVersion(place, version);
+      await saveChanges(transaction, place);
+      await editPlace(transaction, place, {}, access.now);
+      if (place.ownerId !== user.id) {
+        const decision = { moderatorId: user.id, action: 'edit_place', reason: '' };
+        await recordDecision(transaction, { ...decision, placeId: place.id, now: access.now });
+      }
+      return place.id;
+    });
     return { version: version + 1 };
   });
 }

@@ -53,6 +53,9 @@ export function updateReply({ database, clock }, reply) {
     if (review.ownerReply === null) {
       throw new NotFoundError('not_found', `Review ${reply.reviewId} has no reply to edit`);
     }
+    // A retry must not move the reply's date.
+    const { ownerReply, replyAt } = review;
+    if (ownerReply === reply.text.trim()) return { ownerReply, replyAt };
     return writeReply(transaction, reply, clock.now());
   });
 }
