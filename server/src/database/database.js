@@ -75,6 +75,8 @@ export function createDatabase({ databaseUrl, logger, poolSize = 10, statementTi
     query_timeout: statementTimeout && statementTimeout + QUERY_TIMEOUT_MARGIN_MILLISECONDS,
     // Frees the locks of a server process that froze or lost its network.
     idle_in_transaction_session_timeout: 3 * statementTimeout,
+    // JIT compilation pays off only for long queries; it added 400 ms to a snapshot.
+    options: '-c jit=off',
     types,
   });
   // Without listeners, a lost connection is an unhandled 'error' event that ends the process.

@@ -1,12 +1,13 @@
 import { addDays } from '../../../domain/calendarDate.js';
 import { evaluatePlaceOnDate } from '../../../domain/placeOnDate.js';
 import { createLocalTimeLookup } from '../../../domain/timeZones.js';
-import { createPlaceNotFoundError, PLACE_COLUMNS, toPlaceSummary } from './placeQueries.js';
+import { createPlaceNotFoundError, PUBLIC_PLACE_COLUMNS, toPlaceSummary } from './placeQueries.js';
 
 const MOSQUE_TIMES_DAY_COUNT = 31;
 
 const PLACE_DETAILS_SQL = `
-  SELECT ${PLACE_COLUMNS},
+  SELECT ${PUBLIC_PLACE_COLUMNS}, owner_id IS NOT NULL AS is_claimed,
+    CASE WHEN owner_id = $4 THEN owner_id END AS owner_id,
     (SELECT json_build_object('id', id, 'issuer', issuer, 'validUntil', valid_until, 'imageKey', image_key)
      FROM certificates WHERE place_id = places.id AND status = 'verified') AS certificate,
     (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name, 'price', price, 'note', note)
@@ -34,13 +35,10 @@ export async function listPlaceDetails(database, placeIds, { now, viewerId = nul
   // Starting a day early covers every time zone, and an Isha that falls after midnight.
   const firstDate = addDays(now.toISOString().slice(0, 10), -1);
   const lastDate = addDays(firstDate, MOSQUE_TIMES_DAY_COUNT);
-  const rows = await database.queryRows(PLACE_DETAILS_SQL, [placeIds, firstDate, lastDate]);
+  const values = [placeIds, firstDate, lastDate, viewerId];
+  const rows = await database.queryRows(PLACE_DETAILS_SQL, values);
   const lookUpLocalTime = createLocalTimeLookup(now);
-  return rows.map(({ cityId, editedFields, mergedIntoId, ownerId, ...place }) => ({
-    ...toPlaceSummary(place, lookUpLocalTime),
-    isClaimed: ownerId !== null,
-    ownerId: ownerId === viewerId ? ownerId : null,
-  }));
+  return rows.map((row) => toPlaceSummary(row, lookUpLocalTime));
 }
 
 /** Returns the place as it stands today. The id of a merged place leads to the surviving one. */

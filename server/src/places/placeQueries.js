@@ -15,9 +15,11 @@ export const SUMMARY_JSON_COLUMNS = `
   (SELECT row_to_json(summary)::text FROM (SELECT ${PLACE_SUMMARY_COLUMNS}) AS summary) AS json,
   places.category, places.certified_until, places.confirmation_count, places.time_zone`;
 
-export const PLACE_COLUMNS = `${PLACE_SUMMARY_COLUMNS}, places.city_id, places.phone,
-  places.website, places.halal_listing, places.source, places.edited_fields, places.owner_id,
-  places.merged_into_id, places.iqama_rules, places.version, places.updated_at`;
+export const PUBLIC_PLACE_COLUMNS = `${PLACE_SUMMARY_COLUMNS}, places.phone, places.website,
+  places.halal_listing, places.source, places.iqama_rules, places.version, places.updated_at`;
+
+export const PLACE_COLUMNS = `${PUBLIC_PLACE_COLUMNS}, places.city_id, places.edited_fields,
+  places.owner_id, places.merged_into_id`;
 
 /**
  * Returns the API's PlaceSummary for a row of PLACE_SUMMARY_COLUMNS.

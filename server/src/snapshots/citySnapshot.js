@@ -1,6 +1,7 @@
 import { toCartesianPoint } from '../../../domain/distance.js';
 import { WIDE_RADIUS_METERS } from '../../../domain/searchRadius.js';
 import { toSnapshotPlace } from '../../../domain/snapshotPlace.js';
+import { formatJsonList } from '../http/jsonText.js';
 import { listPlaceDetails } from '../places/placeDetails.js';
 
 export const MAXIMUM_PLACE_COUNT = 3000;
@@ -17,7 +18,7 @@ function findPlacesByPriority(database, center) {
   );
 }
 
-/** Returns the body of GET /snapshot: mosques first, then the nearest places, up to both caps. */
+/** Returns GET /snapshot as JSON text: mosques first, then the nearest places, up to both caps. */
 export async function buildCitySnapshot(database, center, now) {
   const rows = await findPlacesByPriority(database, center);
   const placeIds = rows.slice(0, MAXIMUM_PLACE_COUNT).map((row) => row.id);
@@ -25,10 +26,10 @@ export async function buildCitySnapshot(database, center, now) {
   const items = [];
   let byteCount = 0;
   for (const place of await listPlaceDetails(database, placeIds, { now })) {
-    const snapshotPlace = toSnapshotPlace(place);
-    byteCount += Buffer.byteLength(JSON.stringify(snapshotPlace)) + 1;
+    const item = JSON.stringify(toSnapshotPlace(place));
+    byteCount += Buffer.byteLength(item) + 1;
     if (byteCount > MAXIMUM_SNAPSHOT_BYTES) break;
-    items.push(snapshotPlace);
+    items.push(item);
   }
-  return { items, isTruncated: items.length < rows.length };
+  return formatJsonList(items, { isTruncated: items.length < rows.length });
 }

@@ -8,8 +8,8 @@ export function createSnapshotRouter({ database, clock }) {
   router.get('/snapshot', async (request, response) => {
     const snapshot = await buildCitySnapshot(database, request.query, clock.now());
     // Weak, so that it survives compression by the proxy. Express answers 304 when it matches.
-    const digest = createHash('sha256').update(JSON.stringify(snapshot)).digest('base64url');
-    response.set('ETag', `W/"${digest}"`).json(snapshot);
+    const digest = createHash('sha256').update(snapshot).digest('base64url');
+    response.set('ETag', `W/"${digest}"`).type('json').send(snapshot);
   });
 
   return router;
