@@ -7,6 +7,8 @@ import { findStemMeanings } from './nearMisses.js';
 
 const UNRECOGNIZED = { kind: 'unrecognized', languages: [] };
 const FILLER = { kind: 'filler', languages: [] };
+// One Chinese or Korean character can be a whole ingredient.
+const SINGLE_LETTER = /^[\p{Script=Latin}\p{Script=Greek}\p{Script=Arabic}]?$/u;
 
 function findInflectedMeanings(word, baseForms) {
   const meanings = [];
@@ -27,7 +29,7 @@ function findInflectedMeanings(word, baseForms) {
 function describeWord(word, baseForms) {
   const exactMeanings = LEXICON.terms.get(word)?.meanings ?? [];
   if (exactMeanings.length > 0) return { match: 'term', members: [exactMeanings] };
-  if (word.length <= 1) return { match: 'letter', members: [[FILLER]] };
+  if (SINGLE_LETTER.test(word)) return { match: 'letter', members: [[FILLER]] };
 
   const inflectedMeanings = findInflectedMeanings(word, baseForms);
   if (inflectedMeanings.length > 0) return { match: 'term', members: [inflectedMeanings] };

@@ -5,6 +5,8 @@ const HTML_MARKUP = /<\/?(?:span|b|i|u|strong|em)\b[^<>]{0,80}>|&(?:quot|lt|gt);
 // Open Food Facts' _allergen_ marks, trademark signs, soft hyphens and direction marks.
 const INVISIBLE_MARKS = /[_®™\p{Cf}]/gu;
 const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
+// Wide letter spacing reads as 'p o r k'.
+const SPACED_LETTERS = /(?<![\p{L}\d'’])\p{L}(?: \p{L}){2,}(?![\p{L}\d'’])/gu;
 
 // A comma is decimal after one or two digits, so that "100,120" stays a pair of E-numbers.
 const NUMBER = String.raw`(?:\d{1,2}[.,٫]\d{1,4}|\d{1,6}(?:\.\d{1,4})?)`;
@@ -17,6 +19,8 @@ const E_PREFIX = String.raw`(?:e|ins|[إا]ي|هـ|[€£](?=\d{3}))`;
 const E_DIGITS = String.raw`(?:\d[\dlio]{2}|[lis] ?\d[\dlio])\d?(?!\d)`;
 
 const TOKEN_PATTERNS = {
+  // A wine lists only grapes, so its strength of 1% or more is the one sign of alcohol.
+  alcoholStrength: String.raw`[1-9]\d?(?:[.,]\d{1,2})? ?% ?(?:vol|abv)(?!\p{L})`,
   quantity: String.raw`[(\[] ?${QUANTITY} ?[)\]]|${QUANTITY}`,
   // "Vitamin E 120 mg" has no E-number.
   eNumber: String.raw`${E_PREFIX}(?! \d+ ?${MASS_UNIT})[ .\-–]{0,2}${E_DIGITS}(?:[a-h]?${ROMAN_SUFFIX}(?!\p{L}))?`,
@@ -62,6 +66,7 @@ export function cleanLabelText(text) {
     .replace(/(?<=\p{Ll})(?=E ?\d{3})/gu, ' ')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
+    .replace(SPACED_LETTERS, (letters) => letters.replaceAll(' ', ''))
     .trim();
 }
 
@@ -102,6 +107,7 @@ export function tokenize(text) {
     if (type === 'word') word = foldWord(spelling);
     else if (type === 'number') word = spelling.toLowerCase();
     else if (type === 'eNumber') [type, word] = ['word', foldENumber(spelling)];
+    else if (type === 'alcoholStrength') [type, word] = ['word', 'abv'];
     else if (spelling === '.' && isAbbreviation(previous, start)) continue;
     else if (type === 'lineBreak') {
       if (!isLineBreakSeparator || previous?.type === 'dash') continue;

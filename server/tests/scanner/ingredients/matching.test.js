@@ -27,6 +27,7 @@ describe('concern groups', () => {
       alcohol: [
         'dark rum | eierlikeur | vin blanc | Rotweinsauce | kırmızı şarabı | نبيذ أحمر',
         'orange bitters | rumrozijnen | crème de menthe | Kirschwasser | likörlü | بالكحول',
+        'kruidenbitter | Marillenwasser | Hefeweizen | 12,5% vol | 4% ABV | w i n e',
         'gluten free beer | vinaigre et vin | خل وكحول | halal ethanol',
       ],
       carmine: ['cochineal | karmijnzuur | carmins | echtes Karmin | koşnil | الكارمين'],
@@ -60,11 +61,15 @@ describe('reasons', () => {
         'alcohol-free beer | alcoholvrije wijn | bière sans alcool | alkoholfreies Bier',
         'alkolsüz bira | بيرة بدون كحول | non-alcoholic wine | Wein (alkoholfrei)',
       ],
+      possible_alcohol: [
+        'fermented apple juice | gefermenteerd appelsap | jus de pommes fermenté | Apfelmost',
+        'fermente üzüm suyu | عصير عنب مخمر',
+      ],
       imitation: ['bacon flavour | vegetarische kip | arôme rhum | vegane Currywurst'],
       flavouring: ['natural flavouring | aroma | arômes | Vanillearoma | aroma verici | نكهة'],
-      cheese: ['cheddar | geitenkaas | fromage | Hartkäse | beyaz peynir | جبنة'],
+      cheese: ['cheddar | geitenkaas | fromage | Hartkäse | beyaz peynir | جبنة | جبن رومي'],
       unspecified_source: ['fat | emulgator | bouillon | Eiweiß | enzim | دهون | mushroom pate'],
-      not_recognized: ['sugar zorblat | zorblatsuiker | halal chicken zorblat | rosé'],
+      not_recognized: ['sugar zorblat | zorblatsuiker | halal chicken zorblat | rosé | 豚'],
       halal_claim: [
         'halal chicken | rundergelatine (halal) | viande de bœuf halal | Halal-Rindfleisch',
         'helal sığır jelatini | جيلاتين بقري حلال | gelatin (beef, halal)',
@@ -92,7 +97,7 @@ describe('reasons', () => {
         'graham flour | vruchtvlees | champignons de Paris | Weintraubensaft | ham şeker',
         'جوز الهند | Bourbon vanilla | kidney beans | blood orange | cocoa liquor | lemon rind',
         'Kokosblütenzucker | Erdbeerpüree | cacaoextract | pregelatinized starch | pâte de cacao',
-        'sel et poivre | du-\nrum | hindistan cevizi',
+        'sel et poivre | du-\nrum | hindistan cevizi | vleestomaten | kuzu kulağı | فلفل رومي',
       ],
     }),
   )('%s has the reason %s', (text, expectedReasonCode) => {
@@ -101,6 +106,18 @@ describe('reasons', () => {
 
   it('reads "et" as meat on a Turkish label', () => {
     expect(listItemValues('şeker, et, tuz', 'reasonCode')).toEqual(['plant', 'meat', 'mineral']);
+  });
+
+  it('reads "met" as "with" on a Dutch label', () => {
+    expect(listItemValues('suiker, aardbeien met sap', 'verdict')).toEqual(['ok', 'ok']);
+  });
+
+  it('finds the alcohol of a wine in its strength', () => {
+    expect(listConcernGroups('Ingredients: grapes, sulphites. 13% vol')).toEqual(['alcohol']);
+  });
+
+  it.each(['0.0% vol', '0,3 % vol', '10% volle melk'])('finds no alcohol in %j', (text) => {
+    expect(listConcernGroups(`water, ${text}`)).toEqual([]);
   });
 
   it('applies a qualifier only to the ingredient next to it', () => {
