@@ -22,7 +22,8 @@ paths:
       operationId: createReview
       summary: Review a place
       description: >
-        One per member and place (409), never by the place's owner (403), and 30 an hour.
+        One per member and place (409), never by the place's owner (403), and 30 an hour. A review
+        that follows the member's deleted hidden review of the place is hidden too.
       parameters:
         - $ref: './common.yaml#/parameters/Id'
         - $ref: './common.yaml#/parameters/IdempotencyKey'

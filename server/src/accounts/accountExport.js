@@ -21,6 +21,7 @@ const SECTION_QUERIES = {
     'reviews',
     'id, rating, text, status, hidden_reason, created_at, edited_at',
   ),
+  deletedHiddenReviews: selectWithPlace('deleted_hidden_reviews', 'hidden_reason'),
   ownerReplies: selectWithPlace(
     'reviews',
     'id AS review_id, owner_reply, reply_at',

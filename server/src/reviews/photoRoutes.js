@@ -25,8 +25,9 @@ export function createPhotoRouter(dependencies) {
     response.status(204).end();
   });
 
-  router.delete('/photos/:id', async (request, response) => {
-    await deletePhoto(database, requireActiveMember(request).id, request.params.id);
+  // A suspended member keeps the right of erasure.
+  router.delete('/photos/:id', async ({ params, user }, response) => {
+    await deletePhoto(database, user.id, params.id);
     await deleteQueuedFiles(dependencies);
     response.status(204).end();
   });

@@ -46,8 +46,9 @@ export function createReviewRouter(dependencies) {
     response.json(review);
   });
 
-  router.delete('/reviews/:id', async (request, response) => {
-    await deleteReview(database, requireActiveMember(request).id, request.params.id);
+  // A suspended member keeps the right of erasure.
+  router.delete('/reviews/:id', async ({ params, user }, response) => {
+    await deleteReview(database, user.id, params.id);
     await deleteQueuedFiles(dependencies);
     response.status(204).end();
   });

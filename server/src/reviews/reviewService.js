@@ -35,6 +35,17 @@ async function lockReviewedPlace(transaction, reviewId, userId) {
   return review && lockPlace(transaction, review.placeId, { includeHidden: true });
 }
 
+/** Like an edit, a review that replaces a hidden one stays hidden until a moderator restores it. */
+async function inheritHiddenStatus(transaction, { reviewId, placeId, userId }) {
+  await transaction.queryRows(
+    `WITH previous AS (
+       DELETE FROM deleted_hidden_reviews WHERE user_id = $2 AND place_id = $3 RETURNING hidden_reason)
+     UPDATE reviews SET status = 'hidden', hidden_reason = previous.hidden_reason
+     FROM previous WHERE id = $1`,
+    [reviewId, userId, placeId],
+  );
+}
+
 export function createReview(database, { placeId, userId, input, idempotencyKey, now }) {
   const text = trimReviewText(input.text);
 
@@ -48,6 +59,7 @@ export function createReview(database, { placeId, userId, input, idempotencyKey,
     if (!review) {
       throw new ConflictError('review_exists', `The member already reviewed place ${placeId}`);
     }
+    await inheritHiddenStatus(transaction, { reviewId: review.id, placeId, userId });
     const keys = input.photoKeys ?? [];
     await replaceReviewPhotos(transaction, { placeId, reviewId: review.id, userId, keys, now });
     return review.id;
@@ -95,6 +107,12 @@ export function deleteReview(database, userId, reviewId) {
   return database.runTransaction(async (transaction) => {
     if (!(await lockReviewedPlace(transaction, reviewId, userId))) return;
     await deleteReviewPhotos(transaction, reviewId);
-    await transaction.queryRows('DELETE FROM reviews WHERE id = $1', [reviewId]);
+    await transaction.queryRows(
+      `WITH deleted AS (DELETE FROM reviews WHERE id = $1 RETURNING *)
+       INSERT INTO deleted_hidden_reviews (user_id, place_id, hidden_reason)
+       SELECT user_id, place_id, hidden_reason FROM deleted WHERE status = 'hidden'
+       ON CONFLICT DO NOTHING`,
+      [reviewId],
+    );
   });
 }

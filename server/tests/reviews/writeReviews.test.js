@@ -158,3 +158,33 @@ describe('DELETE /reviews/{id}', () => {
     expect(await getRating()).toEqual({ reviewCount: 1, averageRating: 5 });
   });
 });
+
+describe('a review that follows a deleted one', () => {
+  async function addDeletedReview(overrides) {
+    const review = await addReview(server, place, { userId: user.id, ...overrides });
+    await client.delete(`/reviews/${review.id}`).expect(204);
+  }
+
+  it('is visible when the deleted review was', async () => {
+    await addDeletedReview({ status: 'visible' });
+
+    expect((await postReview()).body.status).toBe('visible');
+  });
+
+  it('is hidden and uncounted when the deleted review was hidden', async () => {
+    const hidden = { status: 'hidden', hiddenReason: 'Personal attack' };
+    await addDeletedReview(hidden);
+
+    const { body } = await postReview().expect(201);
+
+    expect(body).toMatchObject(hidden);
+    expect(await getRating()).toEqual({ reviewCount: 0, averageRating: null });
+  });
+
+  it('is visible at another place', async () => {
+    await addDeletedReview({ status: 'hidden' });
+    place = await createTestPlace(server);
+
+    expect((await postReview()).body.status).toBe('visible');
+  });
+});
