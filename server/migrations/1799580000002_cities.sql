@@ -10,6 +10,8 @@ CREATE TABLE cities (
   population integer NOT NULL DEFAULT 0 CHECK (population >= 0),
   -- A part of a larger city. Users can pick it, but places belong to the larger city.
   is_district boolean NOT NULL DEFAULT false,
+  -- Set for a district, and for a town that shares its name with another in its country.
+  nearby_city_name text,
 
   -- Derived from all of the city's names by src/cities/cityWrites.js.
   name_keys text[] NOT NULL DEFAULT '{}',

@@ -24,7 +24,8 @@ schemas:
   City:
     type: object
     additionalProperties: false
-    required: [id, name, nameAr, country, lat, lng, timeZone, placeCount]
+    required:
+      [id, name, nameAr, country, lat, lng, timeZone, placeCount, isDistrict, nearbyCityName]
     properties:
       id: { type: integer, description: The GeoNames id. }
       name: { type: string }
@@ -34,6 +35,11 @@ schemas:
       lng: { $ref: './common.yaml#/schemas/Longitude' }
       timeZone: { type: string }
       placeCount: { type: integer, description: The number of active places. }
+      isDistrict: { type: boolean, description: Its places count towards the city around it. }
+      nearbyCityName:
+        type: string
+        nullable: true
+        description: Locates a district, or a town that shares its name with another in its country.
 
   CityList:
     type: object

@@ -3,7 +3,8 @@ import { formatSearchQuery } from '../places/searchKeys.js';
 import { listTrailingNameKeys, toNameKey } from './cityNames.js';
 
 const MAXIMUM_CITY_COUNT = 20;
-const CITY_COLUMNS = 'id, name, name_ar, country, lat, lng, time_zone, place_count';
+const CITY_COLUMNS =
+  'id, name, name_ar, country, lat, lng, time_zone, place_count, is_district, nearby_city_name';
 const CITY_RANK = 'place_count DESC, population DESC, id';
 
 /** Returns the API's City, or null. */
@@ -25,7 +26,7 @@ function findMatchingCities(database, searchQuery, nameKey) {
   const matchRank = `is_exact DESC, is_district, is_displayed_prefix DESC, ${CITY_RANK}`;
   return database.queryRows(
     `SELECT ${CITY_COLUMNS}, is_exact FROM (
-       SELECT ${CITY_COLUMNS}, population, is_district, $2 = ANY (name_keys) AS is_exact,
+       SELECT ${CITY_COLUMNS}, population, $2 = ANY (name_keys) AS is_exact,
          starts_with(name_keys[1], $2) AS is_displayed_prefix
        FROM cities WHERE search_keys @@ (SELECT $1::tsquery)
        ORDER BY ${matchRank} LIMIT ${MAXIMUM_CITY_COUNT}

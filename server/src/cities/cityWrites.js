@@ -1,7 +1,13 @@
 import { formatSearchKeys } from '../places/searchKeys.js';
 import { listTrailingNameKeys, toNameKey } from './cityNames.js';
 
-const CITY_DEFAULTS = { nameAr: null, alternateNames: [], population: 0, isDistrict: false };
+const CITY_DEFAULTS = {
+  nameAr: null,
+  alternateNames: [],
+  population: 0,
+  isDistrict: false,
+  nearbyCityName: null,
+};
 
 const WRITTEN_COLUMNS = [
   'name',
@@ -12,6 +18,7 @@ const WRITTEN_COLUMNS = [
   'time_zone',
   'population',
   'is_district',
+  'nearby_city_name',
   'name_keys',
   'search_keys',
 ];
@@ -33,6 +40,7 @@ function toRecord(city) {
     time_zone: city.timeZone,
     population: city.population,
     is_district: city.isDistrict,
+    nearby_city_name: city.nearbyCityName,
     name_keys: nameKeys,
     search_keys: formatSearchKeys(
       listDistinctKeys([...nameKeys, ...listTrailingNameKeys(city.name)]),

@@ -1,5 +1,6 @@
 import { COUNTRIES } from '../../../domain/countries.js';
 import { CITY_NAME_OVERRIDES } from './cityNameOverrides.js';
+import { addNearbyCityNames } from './nearbyCityNames.js';
 
 // The dump's columns in order, each with the pattern of its value where the import relies on it.
 const COLUMNS = Object.entries({
@@ -25,6 +26,11 @@ const COLUMNS = Object.entries({
 });
 
 const DISTRICT_CODE = 'PPLX';
+// GeoNames lists the municipalities of Brussels and the districts of Antwerp as separate towns.
+const DIVIDED_CITIES = [
+  { id: '2800866', countryCode: 'BE', columnName: 'admin1Code', areaCode: 'BRU' },
+  { id: '2803138', countryCode: 'BE', columnName: 'admin4Code', areaCode: '11002' },
+];
 // Historical, abandoned and destroyed settlements, and former capitals.
 const UNINHABITED_CODES = ['PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
 const UI_SCRIPT_NAME = /^[\p{Script=Latin}\p{Script=Arabic}\P{L}]{1,200}$/u;
@@ -59,6 +65,12 @@ function findSkipReason({ countryCode, featureClass, featureCode }) {
   return null;
 }
 
+function isDistrict(row) {
+  const isPartOf = ({ id, countryCode, columnName, areaCode }) =>
+    row.id !== id && row.countryCode === countryCode && row[columnName] === areaCode;
+  return row.featureCode === DISTRICT_CODE || DIVIDED_CITIES.some(isPartOf);
+}
+
 function toCity(row) {
   const alternateNames = row.alternateNames
     .split(',')
@@ -72,7 +84,7 @@ function toCity(row) {
     lng: Number(row.longitude),
     timeZone: COUNTRIES[row.countryCode].timeZone,
     population: Number(row.population),
-    isDistrict: row.featureCode === DISTRICT_CODE,
+    isDistrict: isDistrict(row),
     ...CITY_NAME_OVERRIDES[row.id],
   };
 }
@@ -91,5 +103,5 @@ export function parseGeoNames(text) {
   if (citiesById.size === 0) {
     throw new Error(`The file has no settlement in ${Object.keys(COUNTRIES).join(', ')}`);
   }
-  return { cities: [...citiesById.values()], skipReasons };
+  return { cities: addNearbyCityNames([...citiesById.values()]), skipReasons };
 }

@@ -12,11 +12,23 @@ function formatLine({
   lat = '48.1',
   code = 'PPL',
   country = 'DE',
+  admin1Code = '',
+  population = 9000,
 } = {}) {
   const identity = [id, name, name, alternateNames, lat, '11.5', 'P', code, country];
-  return [...identity, '', '', '', '', '', '9000', '', '500', 'Europe/Berlin', '2026-01-01'].join(
-    '\t',
-  );
+  return [
+    ...identity,
+    '',
+    admin1Code,
+    '',
+    '',
+    '',
+    population,
+    '',
+    '500',
+    'Europe/Berlin',
+    '2026-01-01',
+  ].join('\t');
 }
 
 function importLines(...lines) {
@@ -44,6 +56,35 @@ it('marks a section of a city as a district', async () => {
   await importLines(formatLine({ code: 'PPLX' }));
   expect(await server.database.queryRows('SELECT is_district FROM cities')).toEqual([
     { isDistrict: true },
+  ]);
+});
+
+it('makes a municipality of Brussels a district of it', async () => {
+  const area = { country: 'BE', admin1Code: 'BRU', population: 100_000 };
+  await importLines(
+    formatLine({ ...area, id: 2800866, name: 'Brussels' }),
+    formatLine({ ...area, name: 'Voorbeeldbeek' }),
+  );
+  expect(await searchCities(server.database, 'Voorbeeldbeek')).toMatchObject([
+    { isDistrict: true, nearbyCityName: 'Bruxelles - Brussel' },
+  ]);
+});
+
+it('tells towns of one name apart by a large city nearby', async () => {
+  await importLines(
+    formatLine({ id: 1, lat: '48.1' }),
+    formatLine({ id: 2, lat: '52.1' }),
+    formatLine({ id: 3, lat: '48.3', name: 'Südstadt', population: 90_000 }),
+    formatLine({ id: 4, lat: '52.3', name: 'Nordstadt', population: 90_000 }),
+  );
+  const cities = await searchCities(server.database, 'Musterstadt');
+  expect(cities.map((city) => city.nearbyCityName)).toEqual(['Südstadt', 'Nordstadt']);
+});
+
+it('names no nearby city for a town with a unique name', async () => {
+  await importLines(formatLine(), formatLine({ id: 2, name: 'Südstadt', population: 90_000 }));
+  expect(await searchCities(server.database, 'Musterstadt')).toMatchObject([
+    { nearbyCityName: null },
   ]);
 });
 

@@ -8,6 +8,17 @@ import { joinDetails } from '../../utils/format.js';
 export default function CityList({ cities, onSelect }) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
+
+  function describeCity({ country, nearbyCityName, placeCount, isDistrict }) {
+    return joinDetails([
+      t(`country.${country}`, country),
+      nearbyCityName && t('cityPicker.near', { name: nearbyCityName }),
+      placeCount > 0 && t('cityPicker.placeCount', { count: placeCount }),
+      // A district's places count towards the city around it.
+      placeCount === 0 && !isDistrict && t('cityPicker.noPlaces'),
+    ]);
+  }
+
   return (
     <ListCard>
       {cities.map((city) => (
@@ -21,12 +32,7 @@ export default function CityList({ cities, onSelect }) {
             />
           }
           title={formatName(city)}
-          subtitle={joinDetails([
-            t(`country.${city.country}`, city.country),
-            city.placeCount > 0
-              ? t('cityPicker.placeCount', { count: city.placeCount })
-              : t('cityPicker.noPlaces'),
-          ])}
+          subtitle={describeCity(city)}
           onPress={() => onSelect(city)}
         />
       ))}
