@@ -21,7 +21,7 @@ function sortByPriority(candidates) {
  * Returns one `{ storedPlace, candidates }` for each place that the candidates describe.
  * `storedPlace` is null for a new place. An element stays with the place it was first imported to.
  *
- * @param storedPlaces the previously imported places, each with its `osmIds`
+ * @param storedPlaces the places in the database, each with its `osmIds`
  */
 export function groupCandidates(candidates, storedPlaces) {
   const groups = [];
@@ -30,7 +30,18 @@ export function groupCandidates(candidates, storedPlaces) {
 
   function addGroup({ name, category, address, lat, lng }, osmIds, storedPlace) {
     const isNode = osmIds.some(isNodeId);
-    const group = { name, category, address, lat, lng, isNode, storedPlace, candidates: [] };
+    const isSuggested = storedPlace?.source === 'community';
+    const group = {
+      name,
+      category,
+      address,
+      lat,
+      lng,
+      isNode,
+      isSuggested,
+      storedPlace,
+      candidates: [],
+    };
     groups.push(group);
     groupIndex.add(group);
     for (const osmId of osmIds) groupsByOsmId.set(osmId, group);

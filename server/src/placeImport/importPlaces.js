@@ -5,14 +5,15 @@ import { createCityLocator } from './cityLocator.js';
 import { isTaggedNotHalal } from './classifyTags.js';
 import { groupCandidates } from './groupCandidates.js';
 import { countByReason, saveInBatches } from './importProgress.js';
-import {
-  linkElements,
-  listImportedPlaces,
-  lockImport,
-  lockImportedPlaces,
-} from './importQueries.js';
+import { linkElements, listStoredPlaces, lockImport, lockImportedPlaces } from './importQueries.js';
 import { parseOsmFile } from './osmFile.js';
 import { combinePlaces, computeChanges } from './placeChanges.js';
+
+/** Returns why an import must leave a stored place alone, or null. */
+function findProtectionReason(place) {
+  if (place.mergedIntoId) return 'merged by a moderator';
+  return place.source === 'community' ? 'already suggested by a member' : null;
+}
 
 /** Returns a function that gives a stored place's new record, or null when nothing changes. */
 function createUpdater(elements, groups) {
@@ -22,7 +23,7 @@ function createUpdater(elements, groups) {
   );
 
   return (place) => {
-    if (place.mergedIntoId) return null;
+    if (findProtectionReason(place)) return null;
     const candidates = candidatesByPlaceId.get(place.id);
     const changes = candidates ? computeChanges(place, candidates) : {};
     // The place and its reviews stay, but its page must not say that the source lists it as halal.
@@ -60,8 +61,9 @@ function listNewLinks(groups) {
 }
 
 function listGroupSkipReasons({ storedPlace, candidates }) {
-  return storedPlace?.mergedIntoId
-    ? candidates.map(() => 'merged by a moderator')
+  const protectionReason = storedPlace && findProtectionReason(storedPlace);
+  return protectionReason
+    ? candidates.map(() => protectionReason)
     : candidates.slice(1).map(() => 'same place as another element');
 }
 
@@ -78,7 +80,7 @@ export async function importPlaces(database, text, { now, reportProgress }) {
       saveInBatches(items, (batch) => save(transaction, batch, now), { label, reportProgress });
 
     await lockImport(transaction);
-    const storedPlaces = await listImportedPlaces(transaction);
+    const storedPlaces = await listStoredPlaces(transaction);
     const groups = groupCandidates(candidates, storedPlaces).map((group) => ({
       ...group,
       placeId: group.storedPlace?.id ?? randomUUID(),
@@ -96,7 +98,7 @@ export async function importPlaces(database, text, { now, reportProgress }) {
     const updatedIds = new Set(updatedPlaces.map((place) => place.id));
     const unchangedGroups = groups.filter(
       ({ storedPlace }) =>
-        storedPlace && !storedPlace.mergedIntoId && !updatedIds.has(storedPlace.id),
+        storedPlace && !findProtectionReason(storedPlace) && !updatedIds.has(storedPlace.id),
     );
     return {
       createdCount: newPlaces.length,

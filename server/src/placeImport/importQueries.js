@@ -7,10 +7,11 @@ export function lockImport(transaction) {
   return transaction.queryRows(`SELECT pg_advisory_xact_lock(hashtext('importPlaces'))`);
 }
 
-export function listImportedPlaces(database) {
+/** Returns every place with its `osmIds`, which are empty for one that only a member suggested. */
+export function listStoredPlaces(database) {
   return database.queryRows(
-    `SELECT ${PLACE_COLUMNS}, array_agg(osm_id) AS osm_ids
-     FROM places JOIN place_osm_elements ON place_id = places.id
+    `SELECT ${PLACE_COLUMNS}, array_remove(array_agg(osm_id), NULL) AS osm_ids
+     FROM places LEFT JOIN place_osm_elements ON place_id = places.id
      GROUP BY places.id ORDER BY places.id`,
   );
 }

@@ -8,6 +8,8 @@ export const SAME_PLACE_RANGE_DEGREES = { lat: 0.001, lng: 0.003 };
 // The largest distances at which two elements are one place. A building's position is its centre,
 // so its entrance node can be some way off, while two nodes that are apart are two doors.
 const RANGE_METERS = {
+  // A member places a pin by hand.
+  suggestedName: 75,
   sameMosqueName: 75,
   sameBusinessName: 20,
   unnamedWithBuilding: 40,
@@ -52,13 +54,15 @@ function haveConflictingAddresses(first, second) {
 }
 
 function getRangeMeters(first, second) {
+  const areBothNamed = isDistinctiveName(first.name) && isDistinctiveName(second.name);
+  const isNameMatch = areBothNamed && haveMatchingNames(first, second);
+  if (isNameMatch && (first.isSuggested || second.isSuggested)) return RANGE_METERS.suggestedName;
   if (first.category !== 'mosque') {
     const isSameBusiness =
       toNameKey(first.name) === toNameKey(second.name) && !haveConflictingAddresses(first, second);
     return isSameBusiness ? RANGE_METERS.sameBusinessName : null;
   }
-  const areBothNamed = isDistinctiveName(first.name) && isDistinctiveName(second.name);
-  if (areBothNamed && haveMatchingNames(first, second)) return RANGE_METERS.sameMosqueName;
+  if (isNameMatch) return RANGE_METERS.sameMosqueName;
   if (haveConflictingAddresses(first, second)) return null;
 
   const areBothNodes = first.isNode && second.isNode;
@@ -66,7 +70,7 @@ function getRangeMeters(first, second) {
   return areBothNodes ? RANGE_METERS.unnamedNodes : RANGE_METERS.unnamedWithBuilding;
 }
 
-/** Compares two `{ name, category, address, lat, lng, isNode }`. */
+/** Compares two `{ name, category, address, lat, lng, isNode, isSuggested }`. */
 export function isSamePlace(first, second) {
   if (first.category !== second.category) return false;
   const rangeMeters = getRangeMeters(first, second);

@@ -1,7 +1,8 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { lockPlace } from '../../src/places/placeQueries.js';
 import { editPlace } from '../../src/places/placeWrites.js';
 import { createTestCity } from '../support/fixtures/cities.js';
+import { createTestPlace } from '../support/fixtures/places.js';
 import { createHours } from '../support/hours.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import {
@@ -106,4 +107,32 @@ it('removes the halal listing when the source says that the place is not halal',
 it('creates no duplicate when two imports run at once', async () => {
   await Promise.all([importRestaurant(), importRestaurant()]);
   expect(await listPlaces(server)).toHaveLength(1);
+});
+
+describe('a place that a member suggested', () => {
+  it('is neither duplicated nor changed', async () => {
+    const place = await createTestPlace(server, { name: 'Restaurant Sample Grill' });
+    const result = await importRestaurant({ phone: '+31 20 123 4567' }, 50);
+    expect(result.skippedCounts).toEqual({ 'already suggested by a member': 1 });
+    expect(await listPlaces(server)).toEqual([place]);
+  });
+
+  it('keeps its element after the element is renamed', async () => {
+    const place = await createTestPlace(server, { name: 'Sample grill' });
+    await importRestaurant();
+    await importRestaurant({ name: 'New name' });
+    expect(await listPlaces(server)).toEqual([place]);
+  });
+
+  it('stays apart from a neighbour with another name', async () => {
+    await createTestPlace(server, { name: 'Sample pizzeria' });
+    await importRestaurant({}, 10);
+    expect(await listPlaces(server)).toHaveLength(2);
+  });
+
+  it('takes an unnamed mosque building at its position', async () => {
+    await createTestPlace(server, { name: 'Sample mosque', category: 'mosque' });
+    await importElements(server, [createWay(1, MOSQUE_TAGS, 20)]);
+    expect(await listPlaces(server)).toHaveLength(1);
+  });
 });
