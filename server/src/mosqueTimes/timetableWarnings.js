@@ -14,6 +14,7 @@ const MINIMUM_PATTERN_DAY_COUNT = 7;
 const HOUR_MINUTES = 60;
 
 function shiftDay(day, kind, shiftMinutes) {
+  if (shiftMinutes === 0) return day;
   const shiftedTimes = TIME_NAMES_BY_KIND[kind]
     .filter((name) => day[name])
     .map((name) => [name, formatClockTime(toDayMinutes(name, day[name]) + shiftMinutes)]);
@@ -47,13 +48,18 @@ function findShiftMinutes({ day, kind, ranges, isSummerTime }) {
   return shifts.find(isCorrection) ?? 0;
 }
 
-function createReference(day, place, kind) {
-  const sun = computeSunMinutes(place, day.date);
-  const ranges = getExpectedRanges(sun, kind);
-  const winterNoon = new Date(`${day.date.slice(0, 4)}-01-01T12:00Z`);
-  const winterOffset = getLocalTime(winterNoon, place.timeZone).minuteOfDay - 12 * HOUR_MINUTES;
-  const isSummerTime = sun.utcOffset > winterOffset;
-  return { day, kind, sun, ranges, isSummerTime };
+function getWinterOffset({ timeZone }, date) {
+  const winterNoon = new Date(`${date.slice(0, 4)}-01-01T12:00Z`);
+  return getLocalTime(winterNoon, timeZone).minuteOfDay - 12 * HOUR_MINUTES;
+}
+
+function createReferences(days, place, kind) {
+  const winterOffset = days.length > 0 ? getWinterOffset(place, days[0].date) : 0;
+  return days.map((day) => {
+    const sun = computeSunMinutes(place, day.date);
+    const ranges = getExpectedRanges(sun, kind);
+    return { day, kind, sun, ranges, isSummerTime: sun.utcOffset > winterOffset };
+  });
 }
 
 function inspectDay({ day, kind, sun, ranges }, shiftMinutes) {
@@ -65,7 +71,7 @@ function inspectDay({ day, kind, sun, ranges }, shiftMinutes) {
 
 /** Another city's table is an hour off in some season by chance, and no correction repairs it. */
 function inspectDays(days, place, kind) {
-  const references = days.map((day) => createReference(day, place, kind));
+  const references = createReferences(days, place, kind);
   const shifted = references.map((reference) => inspectDay(reference, findShiftMinutes(reference)));
   const otherLocationCount = shifted.filter((inspection) => inspection.isOtherLocation).length;
   if (otherLocationCount <= days.length * MAXIMUM_OTHER_LOCATION_SHARE) return shifted;

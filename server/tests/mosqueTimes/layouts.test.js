@@ -85,6 +85,14 @@ describe('the layout of a file', () => {
     expect(await getRefusal(parseLines(lines))).toMatchObject({ code, ...details });
   });
 
+  it.each([
+    ['Arabic commas', [HEADER, ROW].map((line) => line.replaceAll(',', '،'))],
+    ['a time zone after each time', [HEADER, ROW.replace(/:\d\d/g, '$& (CET)')]],
+    ['a footnote mark after a time', [HEADER, `${ROW}*`]],
+  ])('reads a table with %s like the plain one', async (_description, lines) => {
+    expect(await parseLines(lines)).toEqual(await parseLines([HEADER, ROW]));
+  });
+
   it('refuses a row with another delimiter instead of skipping it', async () => {
     const lines = [HEADER, ROW, `2027-01-16,${TIMES}`, `2027-01-17,${TIMES}`.replaceAll(',', ';')];
     expect(await getRefusal(parseLines(lines))).toMatchObject({ row: 4, column: 1 });

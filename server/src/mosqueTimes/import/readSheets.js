@@ -6,7 +6,7 @@ import { isTimeCell } from './timeCells.js';
 import { findPrayer } from './vocabulary.js';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-const DELIMITERS = [';', '\t', ',', '|'];
+const DELIMITERS = [';', '\t', ',', '،', '|'];
 const LINE_ENDS = ['\r\n', '\n', '\r'];
 const SAMPLE_LINE_COUNT = 60;
 // No heading, date or time is longer, nor any line of them, and notes are not read.
