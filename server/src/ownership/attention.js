@@ -1,9 +1,9 @@
 import { addDays } from '../../../domain/calendarDate.js';
+import { TIMETABLE_NOTICE_DAY_COUNT } from '../../../domain/mosqueTimes.js';
 import { hasListingSection } from '../../../domain/ownership.js';
 import { createLocalTimeLookup } from '../../../domain/timeZones.js';
 
 const CERTIFICATE_NOTICE_DAY_COUNT = 30;
-const TIMETABLE_NOTICE_DAY_COUNT = 14;
 // A mosque whose timetable ended longer ago has chosen the computed times.
 const TIMETABLE_REMINDER_DAY_COUNT = 30;
 
