@@ -57,3 +57,29 @@ it('keeps the open minutes of any weekly pattern, without overlaps', () => {
   });
   fc.assert(property, { seed: 1, numRuns: 100 });
 });
+
+it('gives valid hours or null for any sequence of tokens', () => {
+  const timeArbitrary = fc
+    .tuple(fc.nat(49), fc.constantFrom('00', '30', '59', '60'))
+    .map(([hour, minute]) => `${String(hour).padStart(2, '0')}:${minute}`);
+  const tokenArbitrary = fc.oneof(
+    { weight: 4, arbitrary: fc.tuple(timeArbitrary, timeArbitrary).map((pair) => pair.join('-')) },
+    { weight: 3, arbitrary: fc.constantFrom('Mo', 'Su', 'Sa-Tu', 'Mo-Su', 'Fr,Su', ';', ',') },
+    { weight: 2, arbitrary: fc.constantFrom('off', '24/7', 'PH', '||', '+', '/30', 'Dec 25', '"') },
+    { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 4 }) },
+  );
+  let convertedCount = 0;
+
+  const property = fc.property(fc.array(tokenArbitrary, { maxLength: 6 }), (tokens) => {
+    const hours = convertOpeningHours(tokens.join(' '));
+    if (hours === null) return;
+    convertedCount += 1;
+    expect(findOverlappingWeekday(hours)).toBeNull();
+    for (const { open, close } of Object.values(hours).flat()) {
+      expect(open).toMatch(/^([01]\d|2[0-3]):[0-5]\d$/);
+      expect(close).toMatch(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
+  expect(convertedCount).toBeGreaterThan(20);
+});

@@ -3,7 +3,6 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import supertest from 'supertest';
 import { allowCrossOrigin } from '../../dev/allowCrossOrigin.js';
 import { dropDatabase } from '../../dev/databases.js';
 import { startSmtpSink } from '../../dev/smtpSink.js';
@@ -11,6 +10,7 @@ import { createApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
 import { closeDependencies, createDependencies } from '../../src/dependencies.js';
 import { createLogger } from '../../src/logger.js';
+import { createApiClient } from './apiClient.js';
 import { assertPrivateLogs } from './assertPrivateLogs.js';
 import { createTestDatabase, deleteAllRows } from './testDatabase.js';
 
@@ -61,12 +61,7 @@ export async function startTestServer({ environment = {} } = {}) {
     url,
     mails,
     logLines,
-
-    /** Returns a supertest agent, signed in as `user` from createTestUser or as a guest. */
-    createClient(user) {
-      const agent = supertest.agent(url);
-      return user ? agent.auth(user.token, { type: 'bearer' }) : agent;
-    },
+    createClient: (user) => createApiClient(url, user),
 
     async reset() {
       await deleteAllRows(dependencies.database);
