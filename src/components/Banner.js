@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow.js';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../utils/theme.js';
 import AppText from './AppText.js';
 import Column from './Column.js';
@@ -26,6 +27,18 @@ export default function Banner({
 }) {
   const { colors } = useTheme();
   const Text = isMemberText ? MemberText : AppText;
+  const isNarrow = useIsNarrow();
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, isNarrow ? styles.actionBelow : styles.actionBeside]}
+    >
+      <AppText variant="secondary" weight="bold" color={tone} isCentered={!isNarrow}>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
+
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} />
@@ -40,14 +53,9 @@ export default function Banner({
             {message}
           </Text>
         ) : null}
+        {isNarrow && actionButton}
       </Column>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="secondary" weight="bold" color={tone} isCentered>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isNarrow && actionButton}
     </Row>
   );
 }
@@ -57,8 +65,8 @@ const styles = StyleSheet.create({
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
-    maxWidth: '36%',
-    marginVertical: -SPACING.sm,
     justifyContent: 'center',
   },
+  actionBeside: { maxWidth: '36%', marginVertical: -SPACING.sm },
+  actionBelow: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
 });

@@ -1,15 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../utils/theme.js';
+import OptionalTouchable from './OptionalTouchable.js';
 import { useTheme } from './ThemeContext.js';
-import Touchable from './Touchable.js';
 
 /** `stripeColor` is a key of the theme's colors or a colour from the theme. */
-export default function Card({ stripeColor, onPress, style, ...props }) {
+export default function Card({ stripeColor, style, ...props }) {
   const { colors, cardShadow } = useTheme();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
-      {...(onPress && { onPress: () => onPress() })}
+    <OptionalTouchable
       style={[
         styles.card,
         { backgroundColor: colors.card, boxShadow: cardShadow },

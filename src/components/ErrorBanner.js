@@ -10,7 +10,7 @@ export default function ErrorBanner({ error, onRetry }) {
   useAnnouncement(message);
   if (!error) return null;
 
-  const isOffline = error.code === 'offline';
+  const isOffline = error.code === 'offline' || error.code === 'network';
   const canRetry = onRetry && (!error.status || error.status >= 500);
   return (
     <Banner

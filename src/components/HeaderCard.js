@@ -1,15 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING } from '../utils/theme.js';
+import OptionalTouchable from './OptionalTouchable.js';
 import { useTheme } from './ThemeContext.js';
-import Touchable from './Touchable.js';
 
 /** The translucent card inside a Header. */
-export default function HeaderCard({ onPress, style, ...props }) {
+export default function HeaderCard({ style, ...props }) {
   const { colors } = useTheme();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
-      {...(onPress && { onPress: () => onPress() })}
+    <OptionalTouchable
       style={[
         styles.card,
         { backgroundColor: colors.headerCard, borderColor: colors.headerControl },

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../utils/theme.js';
 import AppText from './AppText.js';
 import Column from './Column.js';
 import Icon from './Icon.js';
-import Touchable from './Touchable.js';
+import OptionalTouchable from './OptionalTouchable.js';
 
 /** A row that can be pressed ends in a chevron, unless `trailing` replaces it. */
 export default function ListRow({
@@ -17,9 +17,8 @@ export default function ListRow({
   onPress,
   ...props
 }) {
-  const Container = onPress ? Touchable : View;
   return (
-    <Container {...(onPress && { onPress: () => onPress() })} style={styles.row} {...props}>
+    <OptionalTouchable onPress={onPress} style={styles.row} {...props}>
       {leading}
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <Column isFlexible>
@@ -39,7 +38,7 @@ export default function ListRow({
       ) : null}
       {trailing}
       {onPress && trailing === undefined && <Icon name="chevron-right" color="textSecondary" />}
-    </Container>
+    </OptionalTouchable>
   );
 }
 

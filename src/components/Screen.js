@@ -7,13 +7,15 @@ import { useTheme } from './ThemeContext.js';
 /**
  * The frame of every screen: a header, scrolling content and a footer that stays above the
  * keyboard. Use `isScrollable={false}` around a PagedList, and `isHeaderScrolling` when the header
- * is too tall to stay fixed on a small phone.
+ * is too tall to stay fixed on a small phone. With `compactTitle`, a bar with that title and a back
+ * button then takes its place.
  */
 export default function Screen({
   header,
   footer,
   isScrollable = true,
   isHeaderScrolling = false,
+  compactTitle,
   onRefresh,
   scrollRef,
   children,
@@ -31,6 +33,7 @@ export default function Screen({
         <ScreenScrollView
           ref={scrollRef}
           header={isHeaderScrolling && header}
+          compactTitle={compactTitle}
           onRefresh={onRefresh}
         >
           {children}

@@ -4,15 +4,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset.js';
 import { usePullToRefresh } from '../hooks/usePullToRefresh.js';
 import { SPACING } from '../utils/theme.js';
+import CompactHeader from './CompactHeader.js';
 import { useTheme } from './ThemeContext.js';
 
+// The header's own bar and title have left the screen by this offset.
+const COMPACT_HEADER_OFFSET = 100;
+
 /** `header` scrolls with the padded content. `onRefresh` returns a promise. */
-export default function ScreenScrollView({ ref, header, onRefresh, children }) {
+export default function ScreenScrollView({ ref, header, compactTitle, onRefresh, children }) {
   const { colors, headerGradient } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
   const [isAtTop, setIsAtTop] = useState(true);
+  const [isPastHeader, setIsPastHeader] = useState(false);
+
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    setIsAtTop(contentOffset.y < 1);
+    setIsPastHeader(contentOffset.y > COMPACT_HEADER_OFFSET);
+  }
+
   return (
     <>
       {/* Continues the header where iOS lets the user pull it down. */}
@@ -30,7 +41,7 @@ export default function ScreenScrollView({ ref, header, onRefresh, children }) {
           )
         }
         scrollEventThrottle={32}
-        onScroll={header ? (event) => setIsAtTop(event.nativeEvent.contentOffset.y < 1) : undefined}
+        onScroll={header ? handleScroll : undefined}
       >
         {header}
         <View style={[styles.content, { paddingBottom: SPACING.lg + bottomInset }]}>
@@ -46,6 +57,7 @@ export default function ScreenScrollView({ ref, header, onRefresh, children }) {
           ]}
         />
       )}
+      {isPastHeader && compactTitle ? <CompactHeader title={compactTitle} /> : null}
     </>
   );
 }

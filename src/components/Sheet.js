@@ -26,7 +26,7 @@ export default function Sheet({ title, isVisible, onClose, onDismiss, children }
     >
       <EnterTransition
         offset={SLIDE_DISTANCE}
-        style={[styles.sheet, { backgroundColor: colors.background }]}
+        style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
       >
         <Row style={styles.titleRow}>
           <AppText role="heading" variant="section" numberOfLines={3} style={styles.title}>
@@ -50,6 +50,8 @@ const styles = StyleSheet.create({
   sheet: {
     maxHeight: '85%',
     flexShrink: 1,
+    // The dark theme's backdrop is as dark as the sheet.
+    borderTopWidth: 1,
     borderTopStartRadius: RADIUS.header,
     borderTopEndRadius: RADIUS.header,
   },

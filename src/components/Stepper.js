@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useChangeAnnouncement } from '../hooks/useChangeAnnouncement.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
@@ -7,6 +8,7 @@ import Row from './Row.js';
 /** `label` names the quantity for screen readers; `valueLabel` is the value as shown. */
 export default function Stepper({ label, value, valueLabel, min, max, step = 1, onChange }) {
   const { t } = useTranslation();
+  useChangeAnnouncement(valueLabel);
   return (
     <Row gap="xs">
       <IconButton
@@ -16,7 +18,7 @@ export default function Stepper({ label, value, valueLabel, min, max, step = 1, 
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText variant="label" isCentered aria-live="polite" style={styles.value}>
+      <AppText variant="label" isCentered style={styles.value}>
         {valueLabel}
       </AppText>
       <IconButton

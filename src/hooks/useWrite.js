@@ -92,14 +92,14 @@ export function useWrite(
     mutation.mutate(input);
   }
 
-  function submit(input) {
+  function submitInput(input) {
     if (isPublic || selectIsOffline(useConnectionStore.getState())) startWrite(input);
     else requireSignIn(() => startWrite(input));
   }
 
   return {
-    submit,
-    retry: () => submit(mutation.variables),
+    submit: submitInput,
+    retry: () => submitInput(mutation.variables),
     reset: mutation.reset,
     isPending: mutation.isPending,
     error: mutation.error,

@@ -1,11 +1,12 @@
 import { isolateLeftToRight } from './format.js';
 
-// Arabic layout would move the leading digit or final full stop of such a name to its other end.
-const LATIN_NAME_WITH_NEUTRAL_EDGE = /^\d.*[a-z]|^[a-z].*[.!?+]$/i;
+// Arabic layout would move a Latin name's leading digit, final full stop or Arabic half to its
+// other end.
+const REORDERED_LATIN_NAME = /^\d.*[a-z]|^[a-z].*([.!?+]$|[\u0600-\u06ff])/i;
 
 /** Returns the name to show for a place or city: Arabic where known, the category if unnamed. */
 export function getDisplayName({ name, nameAr, category }, t, language) {
   if (!name) return nameAr ?? t(`category.${category}`);
   if (language !== 'ar') return name;
-  return nameAr ?? (LATIN_NAME_WITH_NEUTRAL_EDGE.test(name) ? isolateLeftToRight(name) : name);
+  return nameAr ?? (REORDERED_LATIN_NAME.test(name) ? isolateLeftToRight(name) : name);
 }

@@ -4,6 +4,7 @@ import EmptyState from '../../components/EmptyState.js';
 import ErrorBanner from '../../components/ErrorBanner.js';
 import QueryView from '../../components/QueryView.js';
 import Screen from '../../components/Screen.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { usePlace } from '../../hooks/usePlace.js';
 import { openTab } from '../../navigation/navigationRef.js';
 import { useIsOffline } from '../../stores/connectionStore.js';
@@ -13,6 +14,7 @@ import PlaceSections from './PlaceSections.js';
 
 export default function PlaceDetailScreen({ route }) {
   const { t } = useTranslation();
+  const { formatName } = useFormat();
   const { placeId, preview } = route.params;
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
@@ -23,6 +25,7 @@ export default function PlaceDetailScreen({ route }) {
   return (
     <Screen
       isHeaderScrolling
+      compactTitle={query.data && formatName(query.data)}
       header={<PlaceHeader place={query.data} preview={preview} />}
       onRefresh={() => queryClient.invalidateQueries()}
     >

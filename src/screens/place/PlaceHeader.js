@@ -14,7 +14,7 @@ import { useTheme } from '../../components/ThemeContext.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useUserLocation } from '../../hooks/useUserLocation.js';
-import { joinDetails } from '../../utils/format.js';
+import { isolateLeftToRight, joinDetails } from '../../utils/format.js';
 import { formatFullAddress } from '../../utils/placeLinks.js';
 import FavouriteButton from '../contributions/FavouriteButton.js';
 
@@ -36,6 +36,11 @@ export default function PlaceHeader({ place, preview }) {
   const distanceMeters = place ? computeDistanceMeters(userLocation, place) : Infinity;
   const whereabouts =
     distanceMeters <= WIDE_RADIUS_METERS ? formatDistance(distanceMeters) : place?.city;
+
+  // A mosque's name and icon already give its category.
+  const caption =
+    (place?.category === 'mosque' && place.address && isolateLeftToRight(place.address)) ||
+    t(`category.${shownPlace.category}`);
 
   function sharePlace() {
     system.shareText(
@@ -76,7 +81,7 @@ export default function PlaceHeader({ place, preview }) {
           </AppText>
           <Row isWrapping style={styles.details}>
             <AppText variant="secondary" color="onHeader">
-              {joinDetails([t(`category.${shownPlace.category}`), whereabouts])}
+              {joinDetails([caption, whereabouts])}
             </AppText>
             {place && <RatingText place={place} color="onHeader" starColor="sun" />}
           </Row>

@@ -2,9 +2,11 @@ import AppText from '../../components/AppText.js';
 import Column from '../../components/Column.js';
 import IconButton from '../../components/IconButton.js';
 import Row from '../../components/Row.js';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement.js';
 
 /** A day or month in a Header between two arrows. `onStep` receives -1 or 1. */
 export default function PeriodSwitcher({ title, subtitle, previousLabel, nextLabel, onStep }) {
+  useChangeAnnouncement(title);
   return (
     <Row>
       <IconButton
@@ -13,7 +15,7 @@ export default function PeriodSwitcher({ title, subtitle, previousLabel, nextLab
         label={previousLabel}
         onPress={() => onStep(-1)}
       />
-      <Column isFlexible aria-live="polite">
+      <Column isFlexible>
         <AppText
           variant="label"
           weight="bold"

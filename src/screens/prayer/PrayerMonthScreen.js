@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { addDays } from '../../../domain/calendarDate.js';
 import AppText from '../../components/AppText.js';
 import Divider from '../../components/Divider.js';
 import Header from '../../components/Header.js';
@@ -12,6 +11,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { usePrayerSettings } from '../../hooks/usePrayerSettings.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useUserLocation } from '../../hooks/useUserLocation.js';
+import { addMonths, listMonthDates } from '../../utils/calendarMonth.js';
 import { joinDetails } from '../../utils/format.js';
 import { TIME_NAMES } from '../../utils/prayerTimes.js';
 import { SPACING } from '../../utils/theme.js';
@@ -21,13 +21,6 @@ import { TIME_ICONS } from './timeIcons.js';
 import { usePrayerFormat } from './usePrayerFormat.js';
 
 const ROWS_ABOVE_TODAY = 3;
-
-/** `month` is 'YYYY-MM'. */
-function listMonthDates(month) {
-  return Array.from({ length: 31 }, (_, dayIndex) => addDays(`${month}-01`, dayIndex)).filter(
-    (date) => date.startsWith(month),
-  );
-}
 
 export default function PrayerMonthScreen({ route }) {
   const { t } = useTranslation();
@@ -40,10 +33,6 @@ export default function PrayerMonthScreen({ route }) {
   const today = useToday(location.timeZone);
   const [month, setMonth] = useState((route.params?.date ?? today).slice(0, 7));
   const dates = listMonthDates(month);
-
-  function stepMonth(step) {
-    setMonth(addDays(step < 0 ? dates[0] : dates.at(-1), step).slice(0, 7));
-  }
 
   function scrollToToday() {
     const rowIndex = Math.max(0, dates.indexOf(today) - ROWS_ABOVE_TODAY);
@@ -63,7 +52,7 @@ export default function PrayerMonthScreen({ route }) {
         })}
         previousLabel={t('prayer.previousMonth')}
         nextLabel={t('prayer.nextMonth')}
-        onStep={stepMonth}
+        onStep={(step) => setMonth(addMonths(month, step))}
       />
     </Header>
   );

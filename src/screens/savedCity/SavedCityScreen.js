@@ -36,6 +36,7 @@ export default function SavedCityScreen({ navigation }) {
   return (
     <Screen
       isHeaderScrolling
+      compactTitle={t('savedCity.title')}
       header={
         <Header title={t('savedCity.title')}>
           <HeaderCard>

@@ -9,10 +9,12 @@ import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 import PagedList from '../../components/PagedList.js';
 import PlaceCard from '../../components/PlaceCard.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useOpenPlace } from '../../hooks/useOpenPlace.js';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch.js';
 import { NO_FILTERS, recordCurrentQuery, updateFilters } from '../../stores/searchStore.js';
+import { joinDetails } from '../../utils/format.js';
 import { SPACING } from '../../utils/theme.js';
 import OfflineBanner from '../savedCity/OfflineBanner.js';
 import NoPlacesState from './NoPlacesState.js';
@@ -23,10 +25,14 @@ function hasFilters({ q, categories, language, openNow, hoursUnknown }) {
 
 export default function SearchList({ origin, filters, header }) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormat();
+  const { formatDistance, formatName } = useFormat();
   const search = usePlaceSearch(origin, filters);
   const openPlace = useOpenPlace();
   const listRef = useRef(null);
+  const nearestPlace = search.items?.[0];
+  const summary =
+    nearestPlace && t('search.withinRadius', { distance: formatDistance(search.radiusMeters) });
+  useAnnouncement(nearestPlace && joinDetails([summary, formatName(nearestPlace)]));
   useScrollToTop(listRef);
 
   // The list keeps its offset when its items change, which would hide the nearest results.
@@ -55,9 +61,9 @@ export default function SearchList({ origin, filters, header }) {
         <Column gap="sm" style={styles.header}>
           {header}
           <OfflineBanner />
-          {search.items?.length > 0 && (
-            <AppText variant="secondary" color="textSecondary" aria-live="polite">
-              {t('search.withinRadius', { distance: formatDistance(search.radiusMeters) })}
+          {summary && (
+            <AppText variant="secondary" color="textSecondary">
+              {summary}
             </AppText>
           )}
         </Column>

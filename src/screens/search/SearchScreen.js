@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Header from '../../components/Header.js';
 import LocationButton from '../../components/LocationButton.js';
 import Screen from '../../components/Screen.js';
 import SearchField from '../../components/SearchField.js';
 import SegmentedControl from '../../components/SegmentedControl.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useUserLocation } from '../../hooks/useUserLocation.js';
 import {
   recordCurrentQuery,
@@ -19,15 +19,14 @@ import RecentSearches from './RecentSearches.js';
 import SearchList from './SearchList.js';
 import SearchMap from './SearchMap.js';
 
-// On a narrower screen, or beside a longer city name, the view toggle drops its labels.
-const NARROW_WIDTH = 360;
+// On a narrow screen, or beside a longer city name, the view toggle drops its labels.
 const SHORT_NAME_LENGTH = 11;
 
 export default function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const { filters, view, browsedCity } = useSearchStore();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const userLocation = useUserLocation();
   const [isTyping, setIsTyping] = useState(false);
   const origin = browsedCity ?? userLocation;
@@ -47,9 +46,7 @@ export default function SearchScreen({ navigation }) {
           actions={
             <SegmentedControl
               variant="header"
-              isIconOnly={
-                width / fontScale < NARROW_WIDTH || formatName(origin).length > SHORT_NAME_LENGTH
-              }
+              isIconOnly={isNarrow || formatName(origin).length > SHORT_NAME_LENGTH}
               label={t('search.view')}
               value={view}
               onChange={selectSearchView}

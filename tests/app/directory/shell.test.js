@@ -103,6 +103,26 @@ it('announces nothing from a screen that is out of view', async () => {
   );
 });
 
+it('announces the day that the date switcher moves to', async () => {
+  await renderApp(backend, { route: 'Tabs', params: { screen: 'Prayer' } });
+
+  await pressLabel('Next day');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Tomorrow, 14 January',
+  );
+});
+
+it('keeps a back button in view when Place detail is scrolled', async () => {
+  const place = await backend.createTestPlace();
+  await renderApp(backend, { route: 'PlaceDetail', params: { placeId: place.id } });
+  const content = await screen.findByText('Directions');
+
+  await act(async () => fireEvent.scroll(content, { nativeEvent: { contentOffset: { y: 400 } } }));
+
+  expect(screen.getAllByLabelText('Back')).toHaveLength(2);
+});
+
 it('closes a sheet with its Close button', async () => {
   await renderApp(backend, SEARCH_TAB);
   await pressText('Language spoken');

@@ -55,6 +55,18 @@ export const SCENES = [
     prepare: prepareCities,
     act: ({ page }) => page.getByText('Use my location').click(),
   },
+  {
+    name: 'city-picker-browsing',
+    prepare: async (backend) => ({ ...(await prepareCities(backend)), ...SEARCH_TAB }),
+    async act({ page }) {
+      for (const name of ['Amsterdam', 'Amstelveen', 'Amstelveen']) {
+        await page
+          .getByRole('button', { name: new RegExp(`^${name}`) })
+          .last()
+          .click();
+      }
+    },
+  },
   { name: 'home', prepare: prepareDirectory(), apiStates: ['loading', 'error', 'offline'] },
   { name: 'home-empty' },
   { name: 'home-saved-city', prepare: prepareDirectory(), act: goOffline },
@@ -70,6 +82,14 @@ export const SCENES = [
       await page.getByLabel('Name, street or kind of place').fill('zzzzz');
       await page.getByText('Nothing matches').waitFor();
     },
+  },
+  {
+    name: 'search-recent',
+    prepare: prepareDirectory({
+      ...SEARCH_TAB,
+      stores: { 'recent-searches': { queries: ['slagerij', 'an-nour', 'künefe'] } },
+    }),
+    act: ({ page }) => page.getByLabel('Name, street or kind of place').focus(),
   },
   {
     name: 'search-language',
@@ -121,4 +141,14 @@ export const SCENES = [
     prepare: async () => ({ route: 'PlaceDetail', params: { placeId: crypto.randomUUID() } }),
   },
   { name: 'saved-city', prepare: prepareDirectory({ route: 'SavedCity' }), apiStates: ['offline'] },
+  {
+    name: 'saved-city-storage-full',
+    prepare: prepareDirectory({ route: 'SavedCity' }),
+    async act({ page }) {
+      await page.evaluate(() => {
+        globalThis.preview.services.storage.setItem = () => Promise.reject(new Error('Disk full'));
+      });
+      await page.getByText('Update now').click();
+    },
+  },
 ];

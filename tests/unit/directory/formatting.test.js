@@ -49,3 +49,8 @@ it.each([
   };
   expect(describeOpenStatus(place, new Date(time), t).label).toBe(expectedLabel);
 });
+
+it('keeps a name in two scripts in its own order in Arabic', () => {
+  const name = 'Sample e.V. مسجد';
+  expect(getDisplayName({ name }, i18n.getFixedT('ar'), 'ar')).toBe(`\u2066${name}\u2069`);
+});
