@@ -9,8 +9,9 @@ export const SIGN_IN_CODE_LENGTH = 12;
 const EMAIL_PATTERN =
   /^[\w#$&'*+/=?^`{|}~-]+(\.[\w#$&'*+/=?^`{|}~-]+)*@([a-z0-9-]+\.)+[a-z0-9-]{2,}$/;
 const SIGN_IN_CODE_PATTERN = new RegExp(`^[${SIGN_IN_CODE_ALPHABET}]{${SIGN_IN_CODE_LENGTH}}$`);
-// Control characters, line separators, and the marks that reverse the text around a name.
-const LAYOUT_CHARACTERS = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/u;
+// Control characters, line separators, the marks that reverse the text around a name, and the
+// Hangul fillers, which are invisible letters.
+const LAYOUT_CHARACTERS = /[\p{Cc}\u2028-\u202e\u2066-\u2069\u115f\u1160\u3164\uffa0]/u;
 
 /** Returns the address in lower case, or null when `text` is not an e-mail address. */
 export function parseEmail(text) {

@@ -2,7 +2,7 @@ import { resolvePlaceCity } from '../cities/resolveCity.js';
 import { createOnce } from '../database/idempotency.js';
 import { UnprocessableError } from '../errors.js';
 import { queryPage } from '../http/cursors.js';
-import { readPhone, readWebsite } from '../places/contactFields.js';
+import { readLanguages, readPhone, readWebsite } from '../places/contactFields.js';
 
 const SELECT_SUGGESTIONS = `SELECT id, name, category, address, status, place_id, decision_reason,
   decided_at, created_at FROM suggestions`;
@@ -25,7 +25,7 @@ async function insertSuggestion(transaction, { userId, input, now }) {
       input.lng,
       readPhone(input.phone?.trim(), location.country),
       readWebsite(input.website?.trim()),
-      input.languages ?? [],
+      readLanguages(input.languages ?? []),
       input.facilities ?? [],
       input.note?.trim() ?? '',
       now,

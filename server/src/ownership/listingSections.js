@@ -1,4 +1,3 @@
-import { SPOKEN_LANGUAGES } from '../../../domain/languages.js';
 import { findOverlappingWeekday } from '../../../domain/openingHours.js';
 import { isValidPeriod } from '../../../domain/ownership.js';
 import { isValidPrice } from '../../../domain/prices.js';
@@ -6,7 +5,7 @@ import { getLocalTime } from '../../../domain/timeZones.js';
 import { assertPlaceOwner } from '../accounts/authorization.js';
 import { createParameterError, ValidationError } from '../errors.js';
 import { assertOwnUploads } from '../media/mediaAccess.js';
-import { readPhone, readWebsite } from '../places/contactFields.js';
+import { readLanguages, readPhone, readWebsite } from '../places/contactFields.js';
 import {
   replaceAnnouncements,
   replaceMenu,
@@ -25,13 +24,10 @@ function saveHours(_context, { hours }) {
 }
 
 function saveDetails({ place }, { phone, website, languages, facilities }) {
-  if (!languages.every((language) => SPOKEN_LANGUAGES.includes(language))) {
-    throw createParameterError('languages', `must be among ${SPOKEN_LANGUAGES.join(', ')}`);
-  }
   return {
     phone: readPhone(phone?.trim(), place.country),
     website: readWebsite(website?.trim()),
-    languages,
+    languages: readLanguages(languages),
     facilities,
   };
 }

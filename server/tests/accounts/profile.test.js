@@ -84,12 +84,17 @@ describe('PATCH /me', () => {
     expect(body.error.details.parameter).toBe('acceptsTerms');
   });
 
-  it.each([' a ', '1234', 'me@mahalla.example', 'two\nlines', '\u202eAmina', 'a'.repeat(41)])(
-    'refuses the name %j',
-    async (displayName) => {
-      await updateProfile(await createTestUser(server), { displayName }).expect(400);
-    },
-  );
+  it.each([
+    ' a ',
+    '1234',
+    'me@mahalla.example',
+    'two\nlines',
+    '\u202eAmina',
+    '\u3164\u3164',
+    'a'.repeat(41),
+  ])('refuses the name %j', async (displayName) => {
+    await updateProfile(await createTestUser(server), { displayName }).expect(400);
+  });
 
   it('changes the language and keeps the name', async () => {
     const { body } = await updateProfile(await createTestUser(server), { locale: 'de' });

@@ -45,6 +45,7 @@ describe('POST /suggestions', () => {
     ['a pin in Paris', { lat: 48.86, lng: 2.35 }, 'outside_coverage'],
     ['a pin in the Atlantic', { lat: 40, lng: -40 }, 'outside_coverage'],
     ['a blank name', { name: ' \u00a0 ' }, 'invalid_request'],
+    ['an unknown language', { languages: ['xx'] }, 'invalid_request'],
     ['a phone number of letters', { phone: 'call us' }, 'invalid_phone'],
     ['a javascript: website', { website: 'javascript:alert(1)' }, 'invalid_website'],
   ])('refuses %s', async (_name, changes, code) => {
