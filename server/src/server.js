@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { runCleanUpJobs } from './cleanUp.js';
 import { closeDependencies } from './dependencies.js';
+import { createHttpServer } from './http/httpServer.js';
 
 const CLEAN_UP_INTERVAL_MILLISECONDS = 60 * 60 * 1000;
 // Longer than a reverse proxy's 60 s, so that it never reuses a connection that is being closed.
@@ -36,7 +37,7 @@ function exitAfterShutdownTimeout(logger) {
 export async function serveUntilSignal(app, dependencies) {
   const { config, logger } = dependencies;
   const stopSignal = waitForStopSignal();
-  const server = app.listen(config.port, config.host);
+  const server = createHttpServer(app).listen(config.port, config.host);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MILLISECONDS;
   await once(server, 'listening').catch((error) => {
     throw new Error(`HOST and PORT: ${error.message}`);
