@@ -2,6 +2,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { countCharacters } from '../../../domain/text.js';
 import { classifyIngredients } from './ingredients/classifyIngredients.js';
 import { getVerdict } from './ingredients/reasons.js';
+import { mergeRepetitions } from './repetitions.js';
 
 const MIN_OCR_CONFIDENCE = 60;
 const MIN_RECOGNIZED_SHARE = 0.5;
@@ -14,18 +15,14 @@ function isConcern({ verdict }) {
   return verdict === 'concern';
 }
 
-function removeRepetitions(findings) {
-  const toKey = ({ ingredient, reasonCode }) => `${reasonCode} ${ingredient.toLowerCase()}`;
-  const seenKeys = new Set();
-  return findings.filter(
-    (finding) => !seenKeys.has(toKey(finding)) && seenKeys.add(toKey(finding)),
-  );
-}
-
 /** Returns the `items` and `notes` that the rules give for a text, each ingredient once. */
 export function classifyLabel(text, { isOcrText }) {
   const { items, notes, hasListHeading } = classifyIngredients(text, { isOcrText });
-  return { items: removeRepetitions(items), notes: removeRepetitions(notes), hasListHeading };
+  return {
+    items: mergeRepetitions(items, text),
+    notes: mergeRepetitions(notes, text),
+    hasListHeading,
+  };
 }
 
 /** Returns the findings for an OCR reading, or null if they could be falsely reassuring. */

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits.js';
 import { correctScanText } from '../../api/scans.js';
 import Banner from '../../components/Banner.js';
-import Button from '../../components/Button.js';
-import ErrorBanner from '../../components/ErrorBanner.js';
 import FormTextField from '../../components/FormTextField.js';
 import Header from '../../components/Header.js';
 import QueryView from '../../components/QueryView.js';
 import Screen from '../../components/Screen.js';
+import SubmitFooter from '../../components/SubmitFooter.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { createLengthRules } from '../../utils/fieldRules.js';
@@ -39,14 +38,11 @@ export default function ScanCorrectionScreen({ route }) {
       header={<Header title={t('scanner.correction.title')} />}
       footer={
         query.data && (
-          <>
-            <ErrorBanner error={write.error} onRetry={submitText} />
-            <Button
-              label={t('scanner.correction.submit')}
-              isLoading={write.isPending}
-              onPress={submitText}
-            />
-          </>
+          <SubmitFooter
+            write={write}
+            label={t('scanner.correction.submit')}
+            onSubmit={submitText}
+          />
         )
       }
     >

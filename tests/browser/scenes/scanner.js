@@ -3,7 +3,7 @@ import { setApiState } from '../openScene.js';
 const BARCODE = '2000000000015';
 const SCANNER_TAB = { route: 'Tabs', params: { screen: 'Scanner' } };
 const GUMS_TEXT =
-  'Glucosestroop, suiker, gelatine, dextrose, appelsap, citroenzuur, aroma, E120, zonnebloemolie.';
+  'Glucosestroop, suiker, gelatine, dextrose, appelsap, citroenzuur, aroma, karmijn (E120), zonnebloemolie.';
 const LABEL_TEXT =
   'SAMPLE FRUIT GUMS\n\nIngredients: glucose syrup,\nsugar, gelatin, dextrose,\ncitric acid, flavouring.\n\nKeep cool and dry.\nNet weight 200 g';
 const PHOTO_SCAN = {
