@@ -65,6 +65,22 @@ paths:
         '204': { $ref: './common.yaml#/responses/NoContent' }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  /moderation/replies/{id}/decisions:
+    post:
+      operationId: removeReply
+      summary: Remove the owner's reply from the review `id`, which itself stays
+      parameters:
+        - $ref: './common.yaml#/parameters/Id'
+        - $ref: './common.yaml#/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/schemas/ReplyRemoval' }
+      responses:
+        '204': { $ref: './common.yaml#/responses/NoContent' }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   /moderation/flags/{id}/decisions:
     post:
       operationId: decideFlag
@@ -250,6 +266,17 @@ schemas:
     properties:
       action: { type: string, enum: [hide_review, restore_review] }
       reason: { $ref: '#/schemas/Reason' }
+  ReplyRemoval:
+    type: object
+    additionalProperties: false
+    required: [action, reason, replyText]
+    properties:
+      action: { type: string, enum: [remove_reply] }
+      reason: { $ref: '#/schemas/Reason' }
+      replyText:
+        type: string
+        maxLength: 1000
+        description: The reply that the moderator read. One that was edited since gives 409.
   FlagDecision:
     type: object
     additionalProperties: false

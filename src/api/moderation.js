@@ -7,6 +7,7 @@ const ACTIONS_BY_PATH = {
   'reports/{id}/decisions': ['uphold_report', 'dismiss_report'],
   'photos/{id}/decisions': ['approve_photo', 'reject_photo', 'hide_photo', 'restore_photo'],
   'reviews/{id}/decisions': ['hide_review', 'restore_review'],
+  'replies/{id}/decisions': ['remove_reply'],
   'flags/{id}/decisions': ['uphold_flag', 'dismiss_flag'],
   'certificates/{id}/decisions': ['verify_certificate', 'reject_certificate', 'revoke_certificate'],
   'suggestions/{id}/decisions': ['approve_suggestion', 'reject_suggestion'],

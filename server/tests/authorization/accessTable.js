@@ -118,6 +118,7 @@ export const ACCESS_TABLE = {
   decideReport: MODERATOR,
   decidePhoto: MODERATOR,
   decideReview: MODERATOR,
+  removeReply: MODERATOR,
   decideFlag: MODERATOR,
   decideCertificate: MODERATOR,
   decideSuggestion: MODERATOR,

@@ -3,6 +3,7 @@ import { addContentFlag, addProductSubmission } from '../support/fixtures/modera
 import { addReview } from '../support/fixtures/places.js';
 import { addPlacePhoto } from '../support/fixtures/reviews.js';
 import { createTestProduct } from '../support/fixtures/scanner.js';
+import { createTestOwner } from '../support/fixtures/users.js';
 import { getErrorCode, REASON, setUpModeration } from './setUpModeration.js';
 
 const { server, data, postDecision, fetchBody, fetchItems, fetchPlace } = setUpModeration();
@@ -58,6 +59,65 @@ describe('reviews', () => {
     const [review] = await fetchItems(`places/${data.place.id}/reviews?status=hidden`);
     await postDecision('reviews', review, 'restore_review').expect(204);
     expect(await fetchPlace()).toMatchObject({ reviewCount: 1, averageRating: 2 });
+  });
+});
+
+describe('reviews in which the moderator has an interest', () => {
+  it("refuses to hide a review of the moderator's place", async () => {
+    const moderator = await createTestOwner(server, data.place, { role: 'moderator' });
+    const review = await addReview(server, data.place);
+    const response = await postDecision('reviews', review, 'hide_review', { moderator });
+    expect(getErrorCode(response)).toBe('403 own_item');
+  });
+
+  it("refuses to dismiss a flag on the moderator's review", async () => {
+    const review = await addReview(server, data.place, { userId: data.moderator.id });
+    const flag = await addContentFlag(server, { reviewId: review.id }, data.member);
+    expect(getErrorCode(await postDecision('flags', flag, 'dismiss_flag'))).toBe('403 own_item');
+  });
+});
+
+describe('replies', () => {
+  const REPLY_TEXT = 'Never come back.';
+
+  function addAnsweredReview() {
+    const reply = { ownerReply: REPLY_TEXT, replyAt: '2027-01-13', replyUserId: data.member.id };
+    return addReview(server, data.place, reply);
+  }
+
+  function removeReply(review, replyText = REPLY_TEXT) {
+    return postDecision('replies', review, 'remove_reply', { replyText });
+  }
+
+  it('removes the reply and keeps the review', async () => {
+    const review = await addAnsweredReview();
+    await removeReply(review).expect(204);
+    expect(await fetchPublicItems('reviews')).toMatchObject([{ id: review.id, ownerReply: null }]);
+  });
+
+  it("records the decision about the reply's author", async () => {
+    await removeReply(await addAnsweredReview()).expect(204);
+    expect(await server.database.queryRows('SELECT * FROM moderation_decisions')).toMatchObject([
+      { action: 'remove_reply', reason: REASON, subjectUserId: data.member.id },
+    ]);
+  });
+
+  it("gives the reason only to the reply's author", async () => {
+    await removeReply(await addAnsweredReview()).expect(204);
+    const [authorView] = await fetchPublicItems('reviews', data.member);
+    const [guestView] = await fetchPublicItems('reviews');
+    expect([authorView.replyRemovalReason, guestView.replyRemovalReason]).toEqual([REASON, null]);
+  });
+
+  it('returns 409 when the reply is already removed', async () => {
+    const review = await addAnsweredReview();
+    await removeReply(review).expect(204);
+    expect(getErrorCode(await removeReply(review))).toBe('409 already_decided');
+  });
+
+  it('returns 409 when the reply was edited after the moderator read it', async () => {
+    const response = await removeReply(await addAnsweredReview(), 'An earlier text.');
+    expect(getErrorCode(response)).toBe('409 reply_changed');
   });
 });
 

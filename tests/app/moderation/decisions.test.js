@@ -3,7 +3,7 @@ import { createTimeoutError } from '../../support/createTestHttpAdapter.js';
 import { renderApp } from '../../support/renderApp.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
 import { pressLabel, pressText, typeText } from '../../support/userActions.js';
-import { movePin, pressButton, waitForFormToClose } from './moderatorActions.js';
+import { movePin, pressButton, submitWithReason, waitForFormToClose } from './moderatorActions.js';
 
 const backend = setUpBackend();
 
@@ -20,12 +20,6 @@ async function openAsModerator(route, params) {
 
 function openQueue(queue) {
   return openAsModerator('ModerationQueue', { queue });
-}
-
-async function submitWithReason(buttonName, reason) {
-  await pressText(reason);
-  await pressButton(buttonName);
-  await waitForFormToClose();
 }
 
 describe('queues', () => {
@@ -56,6 +50,16 @@ describe('queues', () => {
     await pressText('Reject');
     await pressButton('Reject claim');
     expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+  });
+
+  it("sends a ready-made reason in the member's language", async () => {
+    await backend.addMemberClaim(place, await backend.createTestUser({ locale: 'nl' }));
+    await openQueue('claims');
+    await pressText('Reject');
+    await submitWithReason('Reject claim', 'The document can’t be read');
+    expect(await backend.queryRows('SELECT decision_reason FROM claims')).toEqual([
+      { decisionReason: 'Het document is onleesbaar' },
+    ]);
   });
 
   it('explains that another moderator was first, and drops the item', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressText } from '../../support/userActions.js';
 
 /** Presses the button `name`, which a screen's title can repeat. */
 export async function pressButton(name) {
@@ -17,4 +18,10 @@ export function movePin(position) {
 /** Waits until a decision has been accepted and its form has closed. */
 export function waitForFormToClose() {
   return waitFor(() => expect(screen.queryByText('Why?')).toBeNull());
+}
+
+export async function submitWithReason(buttonName, reason) {
+  await pressText(reason);
+  await pressButton(buttonName);
+  await waitForFormToClose();
 }

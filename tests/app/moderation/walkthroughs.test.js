@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AMSTERDAM } from '../../support/deviceOptions.js';
 import { renderApp } from '../../support/renderApp.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
-import { pressTab, pressText, typeText } from '../../support/userActions.js';
-import { movePin, pressButton } from './moderatorActions.js';
+import { pressLabel, pressTab, pressText, typeText } from '../../support/userActions.js';
+import { movePin, pressButton, submitWithReason } from './moderatorActions.js';
 
 const backend = setUpBackend();
 
@@ -118,4 +118,50 @@ it('shows a photo to a guest only once a moderator has approved it', async () =>
 
   await switchPhone(getPlaceRoute('PlaceDetail', place));
   expect(await screen.findByLabelText(/Photo by Sample member/)).toBeOnTheScreen();
+});
+
+describe("from a place's page", () => {
+  let place;
+  let author;
+  beforeEach(async () => {
+    place = await backend.createTestPlace();
+    author = await backend.createTestUser({ displayName: 'Yusuf' });
+  });
+
+  async function openAsModerator(route, params) {
+    const user = await backend.createTestModerator();
+    return renderApp(backend, { user, route, params: { placeId: place.id, ...params } });
+  }
+
+  it("hides a review from the review's menu", async () => {
+    const review = await backend.addReview(place, { userId: author.id });
+    await openAsModerator('PlaceDetail');
+    await pressLabel('Options: Review by Yusuf');
+    await pressText('Hide review');
+    await submitWithReason('Hide review', 'Spam or advertising');
+    await waitFor(() => expect(screen.queryByText(review.text)).toBeNull());
+  });
+
+  it('hides a photo from the viewer', async () => {
+    await backend.addPlacePhoto(place, author);
+    await openAsModerator('PlacePhotos');
+    await pressLabel('Photo by Yusuf');
+    await pressLabel('Hide photo');
+    await submitWithReason('Hide photo', 'Not about this place');
+    expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  });
+
+  it("removes an owner's reply, and shows the owner why", async () => {
+    const owner = await backend.createTestOwner(place);
+    const reply = { ownerReply: 'Never come back.', replyAt: '2027-01-13', replyUserId: owner.id };
+    const review = await backend.addReview(place, reply);
+    await openAsModerator('ModeratePlaceContent', { kind: 'reviews' });
+    await pressText('Remove reply');
+    await submitWithReason('Remove reply', 'Offensive or hateful');
+
+    await switchPhone({ user: owner, ...getPlaceRoute('ReviewInbox', place) });
+    await screen.findByText(review.text);
+    expect(screen.queryByText('Never come back.')).toBeNull();
+    expect(screen.getByText('Offensive or hateful')).toBeOnTheScreen();
+  });
 });

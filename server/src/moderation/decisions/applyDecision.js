@@ -1,7 +1,7 @@
 import { createOnce } from '../../database/idempotency.js';
 import { recordDecision } from '../decisionLog.js';
 import { rejectCertificate, revokeCertificate, verifyCertificate } from './certificates.js';
-import { createStatusChange, dismissFlag, upholdFlag } from './content.js';
+import { createStatusChange, dismissFlag, removeReply, upholdFlag } from './content.js';
 import { liftSuspension, suspendMember } from './members.js';
 import { mergePlace } from './merge.js';
 import { approveClaim, rejectClaim, revokeOwnership } from './ownership.js';
@@ -23,6 +23,7 @@ const HANDLERS = {
   restore_photo: createStatusChange('photos', 'hidden', 'visible'),
   hide_review: createStatusChange('reviews', 'visible', 'hidden'),
   restore_review: createStatusChange('reviews', 'hidden', 'visible'),
+  remove_reply: removeReply,
   uphold_flag: upholdFlag,
   dismiss_flag: dismissFlag,
   verify_certificate: verifyCertificate,

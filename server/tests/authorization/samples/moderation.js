@@ -65,6 +65,13 @@ export const MODERATION_SAMPLES = {
   decideReport: defineDecisionSample('report', 'uphold_report'),
   decidePhoto: defineDecisionSample('photo', 'approve_photo'),
   decideReview: defineDecisionSample('review', 'hide_review'),
+  async removeReply({ server, createPlace }) {
+    const reply = { ownerReply: 'Never come back.', replyAt: server.clock.now() };
+    return {
+      id: (await addReview(server, await createPlace(), reply)).id,
+      body: { action: 'remove_reply', reason: REASON, replyText: reply.ownerReply },
+    };
+  },
   decideFlag: defineDecisionSample('flag', 'uphold_flag'),
   decideCertificate: defineDecisionSample('certificate', 'verify_certificate'),
   decideSuggestion: defineDecisionSample('suggestion', 'approve_suggestion'),

@@ -4,7 +4,7 @@ import Row from '../../../components/Row.js';
 import StarRating from '../../../components/StarRating.js';
 import ImagePreview from './ImagePreview.js';
 import MemberRow from './MemberRow.js';
-import Quote from './Quote.js';
+import OwnerReply from './OwnerReply.js';
 
 /** A ModeratedReview or ModeratedPhoto, by `type`, with its author. */
 export default function ContentBody({ content, type }) {
@@ -31,7 +31,7 @@ export default function ContentBody({ content, type }) {
           ))}
         </Row>
       )}
-      <Quote label={t('review.ownerReply')} text={content.ownerReply} />
+      {content.ownerReply && <OwnerReply review={content} />}
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Banner from '../../../components/Banner.js';
 import Button from '../../../components/Button.js';
 import ErrorBanner from '../../../components/ErrorBanner.js';
 import Screen from '../../../components/Screen.js';
+import SubmitFooter from '../../../components/SubmitFooter.js';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard.js';
 import { ACTIONS } from './actions.js';
 import DecisionHeader from './DecisionHeader.js';
 import ReasonField from './ReasonField.js';
+import { listReasonOptions } from './reasonOptions.js';
 import { isOutdatedError, useDecision } from './useDecision.js';
 
 /**
@@ -27,8 +28,8 @@ export default function DecisionForm({
   toInput = (values) => values,
 }) {
   const { t } = useTranslation();
-  const { reasons, isDestructive } = ACTIONS[action];
-  const initialReason = isDestructive ? '' : t(`moderation.reason.${reasons[0]}`);
+  const { isDestructive } = ACTIONS[action];
+  const initialReason = isDestructive ? '' : listReasonOptions(action, memberLocale, t)[0].value;
   const defaultValues = { ...fields, reason: initialReason };
   const { control, handleSubmit, reset, formState } = useForm({ defaultValues });
   const leaveScreen = useUnsavedChangesGuard(Object.keys(formState.dirtyFields).length > 0);
@@ -44,20 +45,27 @@ export default function DecisionForm({
     write.reset();
   }
 
-  function renderButton() {
-    if (reloadFields && write.error?.code === 'stale_version') {
-      return <Button label={t('owner.conflict.load')} onPress={loadLatestFields} />;
-    }
-    if (isOutdatedError(write.error)) {
-      return <Button label={t('moderation.form.goBack')} onPress={() => leaveScreen()} />;
+  function renderFooter() {
+    if (!isOutdatedError(write.error)) {
+      return (
+        <SubmitFooter
+          write={write}
+          fieldErrors={formState.errors}
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={t(`moderation.action.${action}`)}
+          onSubmit={submitForm}
+        />
+      );
     }
     return (
-      <Button
-        variant={isDestructive ? 'danger' : 'primary'}
-        label={t(`moderation.action.${action}`)}
-        isLoading={write.isPending}
-        onPress={submitForm}
-      />
+      <>
+        <ErrorBanner error={write.error} />
+        {reloadFields && write.error.code === 'stale_version' ? (
+          <Button label={t('owner.conflict.load')} onPress={loadLatestFields} />
+        ) : (
+          <Button label={t('moderation.form.goBack')} onPress={() => leaveScreen()} />
+        )}
+      </>
     );
   }
 
@@ -65,15 +73,7 @@ export default function DecisionForm({
     <Screen
       isHeaderScrolling
       header={<DecisionHeader action={action} subject={subject} effect={effect} />}
-      footer={
-        <>
-          {Object.keys(formState.errors).length > 0 && (
-            <Banner tone="danger" message={t('suggestion.incomplete')} />
-          )}
-          <ErrorBanner error={write.error} onRetry={submitForm} />
-          {renderButton()}
-        </>
-      }
+      footer={renderFooter()}
     >
       {renderFields?.(control)}
       <ReasonField control={control} action={action} memberLocale={memberLocale} />

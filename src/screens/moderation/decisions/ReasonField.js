@@ -7,11 +7,12 @@ import TextField from '../../../components/TextField.js';
 import { createLengthRules } from '../../../utils/fieldRules.js';
 import { joinDetails } from '../../../utils/format.js';
 import { ACTIONS } from './actions.js';
+import { listReasonOptions } from './reasonOptions.js';
 
 /** The reason for `action`: a ready-made text, or the moderator's own words. */
 export default function ReasonField({ control, action, memberLocale }) {
   const { t } = useTranslation();
-  const { reasons, isReasonShared } = ACTIONS[action];
+  const { isReasonShared } = ACTIONS[action];
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -20,7 +21,6 @@ export default function ReasonField({ control, action, memberLocale }) {
     name: 'reason',
     rules: createLengthRules(t, { min: 1, max: LIMITS.noteLength }),
   });
-  const texts = reasons.map((reason) => t(`moderation.reason.${reason}`));
   const sharedHint = joinDetails([
     t('moderation.form.sharedHint'),
     memberLocale &&
@@ -31,7 +31,7 @@ export default function ReasonField({ control, action, memberLocale }) {
     <Section title={t('moderation.form.why')}>
       <OptionList
         label={t('moderation.form.why')}
-        options={texts.map((text) => ({ value: text, label: text }))}
+        options={listReasonOptions(action, memberLocale, t)}
         value={value}
         onChange={onChange}
       />

@@ -24,6 +24,7 @@ export const ACTIONS = {
   restore_photo: defineApproval('eye-outline', ['mistake', 'followsRules']),
   hide_review: defineRefusal('eye-off-outline', CONTENT_REASONS),
   restore_review: defineApproval('eye-outline', ['mistake', 'followsRules']),
+  remove_reply: defineRefusal('message-off-outline', CONTENT_REASONS),
   uphold_flag: defineRefusal('eye-off-outline', CONTENT_REASONS),
   dismiss_flag: defineApproval('eye-check-outline', ['followsRules']),
   verify_certificate: defineApproval('check-decagram-outline', ['proofMatches']),
