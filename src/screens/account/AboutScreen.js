@@ -46,7 +46,7 @@ export default function AboutScreen() {
     </Header>
   );
   return (
-    <Screen isHeaderScrolling header={header}>
+    <Screen isHeaderScrolling compactTitle={t('about.title')} header={header}>
       <PrivacyPromises />
       <LegalLinks>
         <LinkRow

@@ -15,10 +15,7 @@ export default function EmailStep({ signIn }) {
   const { linkRequest, providerSignIn } = signIn;
   const hasExpired = useHasSessionExpired();
   const { control, handleSubmit } = useForm({ defaultValues: { email: signIn.email } });
-  // The keyboard's Go key stays active while the button shows its spinner.
-  const sendLink = handleSubmit(
-    ({ email }) => !linkRequest.isPending && linkRequest.submit(parseEmail(email)),
-  );
+  const sendLink = handleSubmit(({ email }) => linkRequest.submit(parseEmail(email)));
   const enterCode = handleSubmit(({ email }) => signIn.showCodeStep(parseEmail(email)));
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IQAMA_PRAYERS } from '../../../domain/mosqueTimes.js';
 import { saveIqamaRules } from '../../api/mosqueTimes.js';
-import Banner from '../../components/Banner.js';
+import AppText from '../../components/AppText.js';
 import { usePlace } from '../../hooks/usePlace.js';
 import { joinDetails, parseTypedTime } from '../../utils/format.js';
 import IqamaRuleCard from './IqamaRuleCard.js';
@@ -53,7 +53,7 @@ export default function EditIqamaRulesScreen({ route }) {
     >
       {({ control }) => (
         <>
-          <Banner message={t('mosqueTimes.iqama.hint')} />
+          <AppText color="textSecondary">{t('mosqueTimes.iqama.hint')}</AppText>
           {IQAMA_PRAYERS.map((prayer) => (
             <IqamaRuleCard key={prayer} control={control} place={place} prayer={prayer} />
           ))}

@@ -10,7 +10,7 @@ import {
   TIME_NAMES_BY_KIND,
 } from '../../../domain/mosqueTimes.js';
 import { saveTimetableDay } from '../../api/mosqueTimes.js';
-import Banner from '../../components/Banner.js';
+import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Row from '../../components/Row.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -96,7 +96,7 @@ export default function EditMosqueDayScreen({ route }) {
     >
       {({ control }) => (
         <>
-          <Banner message={t('mosqueTimes.day.hint')} />
+          <AppText color="textSecondary">{t('mosqueTimes.day.hint')}</AppText>
           <Card style={styles.card}>
             {TIME_NAMES_BY_KIND.start.map((prayer) => (
               <Row key={prayer} gap="md" style={styles.row}>

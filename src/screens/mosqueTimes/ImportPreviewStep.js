@@ -82,6 +82,7 @@ export default function ImportPreviewStep({
   return (
     <Screen
       isHeaderScrolling
+      compactTitle={t('mosqueTimes.preview.title')}
       header={
         <PlaceTitleHeader placeId={placeId} title={t('mosqueTimes.preview.title')}>
           <HeaderCard style={styles.summary}>

@@ -78,8 +78,9 @@ export default function ManageMosqueTimesScreen({ navigation, route }) {
   return (
     <Screen
       isHeaderScrolling
+      compactTitle={t('owner.section.mosqueTimes')}
       header={
-        <PlaceTitleHeader placeId={placeId} title={t('mosqueTimes.hub.title')}>
+        <PlaceTitleHeader placeId={placeId} title={t('owner.section.mosqueTimes')}>
           {query.data && (
             <CoverageCard today={query.data.today} coverage={query.data.coverage.start} />
           )}

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', paddingStart: DATE_COLUMN_WIDTH, paddingVertical: SPACING.sm },
   headingCell: { flex: 1, alignItems: 'center' },
   // A long name may reach into the spare width of its neighbours.
-  headingText: { marginHorizontal: -SPACING.sm, fontSize: 11 },
+  headingText: { marginHorizontal: -SPACING.sm, fontSize: 10 },
 });

@@ -39,6 +39,7 @@ export default function PlacePhotoViewer({ photos, openIndex, onClose }) {
             tone="warning"
             title={t(`photo.status.${photo.status}`)}
             message={photo.hiddenReason ?? t('photo.onlyYou')}
+            isMemberText
           />
         )}
         <Row>

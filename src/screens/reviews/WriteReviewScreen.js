@@ -62,6 +62,7 @@ export default function WriteReviewScreen({ route }) {
           label={ownReview ? t('action.save') : t('review.submit')}
           fieldErrors={formState.errors}
           progress={draft.progress}
+          isDisabled={Boolean(ownReview) && !hasChanges}
           onSubmit={submitForm}
         />
       }
@@ -72,6 +73,7 @@ export default function WriteReviewScreen({ route }) {
           icon="eye-off-outline"
           title={t('review.hidden')}
           message={[ownReview.hiddenReason, t('review.staysHidden')].filter(Boolean).join('\n')}
+          isMemberText
         />
       )}
       <RatingField control={control} />

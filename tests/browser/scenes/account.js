@@ -107,6 +107,11 @@ export const SCENES = [
     act: ({ page }) => pressButton(page, 'Language'),
   },
   {
+    name: 'theme',
+    prepare: async () => PROFILE_TAB,
+    act: ({ page }) => pressButton(page, 'Theme'),
+  },
+  {
     name: 'sign-out',
     prepare: prepareMember(PROFILE_TAB),
     act: ({ page }) => pressButton(page, 'Sign out'),

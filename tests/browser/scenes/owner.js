@@ -129,6 +129,7 @@ export const SCENES = [
     name: 'claim-taken',
     prepare: prepareClaim((backend, place) => backend.createTestOwner(place)),
   },
+  { name: 'claim-approved', prepare: prepareOwner('ClaimPlace') },
   { name: 'dashboard', prepare: prepareDashboard, apiStates: ALL_API_STATES },
   {
     name: 'dashboard-empty',
@@ -199,6 +200,10 @@ export const SCENES = [
   { name: 'inbox-empty', prepare: prepareOwner('ReviewInbox', createEmptyRestaurant) },
   { name: 'reply', prepare: prepareOwner('ReviewInbox'), act: pressButtons('Edit reply') },
   { name: 'certificate', prepare: prepareOwner('Certificate') },
+  {
+    name: 'certificate-guest',
+    prepare: prepareOwner('Certificate', createRestaurant, () => ({ user: undefined })),
+  },
   { name: 'certificate-none', prepare: prepareOwner('Certificate', createEmptyRestaurant) },
   {
     name: 'certificates',

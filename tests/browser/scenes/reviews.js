@@ -105,7 +105,8 @@ export const SCENES = [
       await pressButton(page, `Block ${LONG_NAME}`);
     },
   },
-  { name: 'gallery', prepare: prepareRoute('PlacePhotos') },
+  { name: 'gallery', prepare: prepareRoute('PlacePhotos'), apiStates: ['offline'] },
+  { name: 'gallery-empty', prepare: prepareRoute('PlacePhotos', createEmptyPlace) },
   {
     name: 'viewer',
     prepare: prepareRoute('PlacePhotos'),

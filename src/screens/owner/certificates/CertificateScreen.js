@@ -55,6 +55,7 @@ export default function CertificateScreen({ navigation, route }) {
   return (
     <Screen
       isHeaderScrolling
+      compactTitle={t('owner.section.certificate')}
       header={
         <Header title={t('owner.section.certificate')}>
           {query.data && <PlaceHeaderCard place={query.data} />}

@@ -7,14 +7,14 @@ import Card from '../../../components/Card.js';
 import CategoryTile from '../../../components/CategoryTile.js';
 import Column from '../../../components/Column.js';
 import Icon from '../../../components/Icon.js';
-import MemberText from '../../../components/MemberText.js';
+import ReplyNote from '../../../components/ReplyNote.js';
 import Row from '../../../components/Row.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { joinDetails } from '../../../utils/format.js';
 import { SPACING } from '../../../utils/theme.js';
 
 const STATUS_BADGES = {
-  pending: { tone: 'warning', icon: 'timer-sand' },
+  pending: { tone: 'warning', icon: 'clock-outline' },
   approved: { tone: 'success', icon: 'check' },
   rejected: { tone: 'danger', icon: 'close' },
 };
@@ -41,7 +41,7 @@ export default function ClaimCard({ claim }) {
           <Badge {...STATUS_BADGES[status]} label={t(`owner.claimStatus.${status}`)} />
         </Row>
         {claim.decisionReason ? (
-          <MemberText variant="secondary">{claim.decisionReason}</MemberText>
+          <ReplyNote label={t('contribution.moderatorNote')} text={claim.decisionReason} />
         ) : null}
       </Column>
       <Icon name="chevron-right" color="textSecondary" style={styles.chevron} />

@@ -48,6 +48,7 @@ export default function ClaimPlaceScreen({ route }) {
   return (
     <Screen
       isHeaderScrolling
+      compactTitle={t('owner.claim.title')}
       header={
         <Header title={t('owner.claim.title')}>{place && <PlaceHeaderCard place={place} />}</Header>
       }

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner.js';
 import ErrorBanner from '../../../components/ErrorBanner.js';
-import Header from '../../../components/Header.js';
-import IconButton from '../../../components/IconButton.js';
 import IconTile from '../../../components/IconTile.js';
 import ListCard from '../../../components/ListCard.js';
 import ListRow from '../../../components/ListRow.js';
@@ -10,7 +8,7 @@ import QueryView from '../../../components/QueryView.js';
 import Screen from '../../../components/Screen.js';
 import Section from '../../../components/Section.js';
 import { useNow } from '../../../hooks/useNow.js';
-import PlaceHeaderCard from '../PlaceHeaderCard.js';
+import PlaceOverviewHeader from '../PlaceOverviewHeader.js';
 import { useListing } from '../useListing.js';
 import AttentionRow from './AttentionRow.js';
 import { listListingRows } from './listingRows.js';
@@ -72,25 +70,12 @@ export default function ManagePlaceScreen({ navigation, route }) {
   return (
     <Screen
       isHeaderScrolling
+      compactTitle={t('owner.manage.title')}
       onRefresh={query.refetch}
       header={
-        <Header
-          title={t('owner.manage.title')}
-          actions={
-            <IconButton
-              icon="eye-outline"
-              variant="header"
-              label={t('owner.manage.viewPage')}
-              onPress={() => navigation.navigate('PlaceDetail', { placeId })}
-            />
-          }
-        >
-          {query.data && (
-            <PlaceHeaderCard place={query.data}>
-              <PlaceFigures place={query.data} />
-            </PlaceHeaderCard>
-          )}
-        </Header>
+        <PlaceOverviewHeader title={t('owner.manage.title')} placeId={placeId} place={query.data}>
+          <PlaceFigures place={query.data} />
+        </PlaceOverviewHeader>
       }
     >
       <QueryView query={query}>{renderListing}</QueryView>

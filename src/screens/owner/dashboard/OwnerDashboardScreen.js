@@ -80,6 +80,7 @@ export default function OwnerDashboardScreen() {
   return (
     <Screen
       isHeaderScrolling
+      compactTitle={t('owner.dashboard.title')}
       header={<Header title={t('owner.dashboard.title')}>{places.length > 0 && summary}</Header>}
       onRefresh={query.refetch}
     >

@@ -48,6 +48,7 @@ export default function ReplyToReviewScreen({ route }) {
         <SubmitFooter
           write={write}
           label={hasReply ? t('owner.reply.update') : t('owner.reply.publish')}
+          isDisabled={hasReply && !formState.isDirty}
           onSubmit={submitForm}
         />
       }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchPlaceReviews } from '../../../api/reviews.js';
+import Banner from '../../../components/Banner.js';
 import Button from '../../../components/Button.js';
 import EmptyState from '../../../components/EmptyState.js';
 import PagedList from '../../../components/PagedList.js';
@@ -29,7 +30,21 @@ export default function ReviewInboxScreen({ navigation, route }) {
         onPress={() => navigation.navigate('ReplyToReview', { review })}
       />
     );
-    return <ReviewItem review={review} footer={replyButton} />;
+    const footer = (
+      <>
+        {review.replyRemovalReason ? (
+          <Banner
+            tone="warning"
+            icon="message-off-outline"
+            title={t('moderation.done.remove_reply')}
+            message={review.replyRemovalReason}
+            isMemberText
+          />
+        ) : null}
+        {replyButton}
+      </>
+    );
+    return <ReviewItem review={review} footer={footer} />;
   }
 
   const emptyState = unanswered ? (
