@@ -23,6 +23,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Tests spend much of their time waiting for the server, so no core needs to stay free.
+  maxWorkers: '100%',
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),

@@ -116,6 +116,8 @@ paths:
     $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1photos~1{id}~1decisions'
   /moderation/reviews/{id}/decisions:
     $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1reviews~1{id}~1decisions'
+  /moderation/replies/{id}/decisions:
+    $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1replies~1{id}~1decisions'
   /moderation/flags/{id}/decisions:
     $ref: './openapi/moderationDecisions.yaml#/paths/~1moderation~1flags~1{id}~1decisions'
   /moderation/certificates/{id}/decisions:
