@@ -1,9 +1,13 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { classifyReading } from '../../src/scanner/labelFindings.js';
 import { createScanService, HOURLY_LIMITS } from '../../src/scanner/scanService.js';
 import { renderLabel } from '../ocr/labelImages.js';
 import { listMediaFiles } from '../support/fixtures/media.js';
-import { createTestProduct, createTestScan } from '../support/fixtures/scanner.js';
+import {
+  createTestProduct,
+  createTestScan,
+  warmUpLabelRecognizer,
+} from '../support/fixtures/scanner.js';
 import { createTestUser } from '../support/fixtures/users.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
@@ -31,6 +35,8 @@ async function getRemainingCount() {
 }
 
 describe('a label photo', () => {
+  beforeAll(() => warmUpLabelRecognizer(server));
+
   it('gives the text that was read and its verdicts', async () => {
     const { body } = await postPhoto(LABEL_PHOTO).expect(201);
     expect(body).toMatchObject({ source: 'photo', barcode: null });

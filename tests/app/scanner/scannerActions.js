@@ -18,6 +18,7 @@ export async function showBarcode({ camera }, barcode) {
 
 /** Takes a photo of a label with `text` in photo mode, which opens the crop step. */
 export async function photographLabel(backend, { imagePicker }, text) {
+  await backend.warmUpLabelRecognizer();
   const photo = await backend.createTestLabelPhoto(text);
   imagePicker.files.push(photo);
   await pressText('Photograph the ingredients');

@@ -46,6 +46,7 @@ function prepareScan(overrides, route = 'ScanResult') {
 
 function preparePhoto(text) {
   return async (backend) => {
+    await backend.warmUpLabelRecognizer();
     const photo = await backend.createTestLabelPhoto(text, { background: '#f6e7c8' });
     return prepareScanner({ imagePicker: { files: [photo] } })(backend);
   };
