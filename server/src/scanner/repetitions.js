@@ -25,7 +25,8 @@ function indexBrackets(text) {
   const segments = toComparableText(text).split('(');
   const prefixesByContent = new Map();
   for (let index = 1; index < segments.length; index += 1) {
-    const [content] = segments[index].split(')', 1);
+    const [content, remainder] = segments[index].split(')', 2);
+    if (remainder === undefined) continue;
     if (!prefixesByContent.has(content)) prefixesByContent.set(content, new Set());
     prefixesByContent.get(content).add(segments[index - 1]);
   }

@@ -26,6 +26,11 @@ it.each([
   ['neighbours without a bracket', 'E471, E472e', ['E471', 'E472e']],
   ['a bracket with another verdict', 'gelatine (E120)', ['gelatine', 'E120']],
   ['unrecognized names', 'quenepa (mamoncillo)', ['quenepa', 'mamoncillo']],
+  [
+    'a bracket with another inside',
+    'fruit (apple (juice), pear)',
+    ['fruit', 'apple (juice)', 'pear'],
+  ],
   ['a bracket with several names', 'fruit (apple, pear)', ['fruit', 'apple', 'pear']],
 ])('keeps apart %s', (_description, text, expectedNames) => {
   expect(listNames(text)).toEqual(expectedNames);

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText.js';
 import Badge from '../../components/Badge.js';
 import Column from '../../components/Column.js';
 import Icon from '../../components/Icon.js';
+import MemberText from '../../components/MemberText.js';
 import Row from '../../components/Row.js';
 import { VERDICT_STYLES } from './verdicts.js';
 
@@ -15,9 +16,9 @@ export default function IngredientRow({ item, verdict }) {
       <Icon name={icon} color={tone} />
       <Column isFlexible>
         <Row isWrapping style={styles.heading}>
-          <AppText variant="label" style={styles.name}>
+          <MemberText variant="label" style={styles.name}>
             {item.ingredient}
-          </AppText>
+          </MemberText>
           {item.isAiAssessed && (
             <Badge tone="info" icon="creation" label={t('scanner.result.ai')} />
           )}

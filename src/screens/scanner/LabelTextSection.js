@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Divider from '../../components/Divider.js';
+import MemberText from '../../components/MemberText.js';
 import Section from '../../components/Section.js';
 import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 
@@ -19,9 +19,7 @@ export default function LabelTextSection({ scan }) {
   return (
     <Section title={isPhoto ? t('scanner.result.readText') : t('scanner.result.listedText')}>
       <Card>
-        <AppText selectable style={styles.labelText}>
-          {scan.ingredientsText}
-        </AppText>
+        <MemberText selectable>{scan.ingredientsText}</MemberText>
         <Divider />
         <AppText variant="secondary" color="textSecondary">
           {t(`scanner.source.${scan.source}`)}
@@ -46,8 +44,3 @@ export default function LabelTextSection({ scan }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  // The label's language need not be the app's.
-  labelText: { writingDirection: 'auto' },
-});

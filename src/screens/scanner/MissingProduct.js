@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner.js';
 import EmptyState from '../../components/EmptyState.js';
-import ListCard from '../../components/ListCard.js';
 import IconButton from '../../components/IconButton.js';
 import IconTile from '../../components/IconTile.js';
+import ListCard from '../../components/ListCard.js';
 import ListRow from '../../components/ListRow.js';
 
 /** Offers photo mode for a barcode without ingredients. */

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/Button.js';
 import IconButton from '../../components/IconButton.js';
 import Row from '../../components/Row.js';
-import { RADIUS } from '../../utils/theme.js';
 import { useImagePicker } from '../../hooks/useImagePicker.js';
+import { RADIUS } from '../../utils/theme.js';
 
 export default function PhotoSourceButtons({ onPick }) {
   const { t } = useTranslation();

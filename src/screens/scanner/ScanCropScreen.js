@@ -8,13 +8,13 @@ import ErrorBanner from '../../components/ErrorBanner.js';
 import Header from '../../components/Header.js';
 import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
+import { useImagePicker } from '../../hooks/useImagePicker.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { SPACING } from '../../utils/theme.js';
 import CropEditor from './CropEditor.js';
 import { isWholeFrame, toPixelRectangle, WHOLE_FRAME } from './cropGeometry.js';
 import StatusPill from './StatusPill.js';
-import { useImagePicker } from '../../hooks/useImagePicker.js';
 import { useScanCache, useScanQuota } from './useScanQueries.js';
 
 export default function ScanCropScreen({ navigation, route }) {

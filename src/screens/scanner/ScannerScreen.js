@@ -44,7 +44,7 @@ export default function ScannerScreen({ navigation }) {
           icon="barcode-scan"
           title={t('scanner.signedOut.title')}
           message={t('scanner.signedOut.message')}
-          action={{ label: t('scanner.signedOut.action'), onPress: openSignIn }}
+          action={{ variant: 'primary', label: t('scanner.signedOut.action'), onPress: openSignIn }}
         />
       </Screen>
     );

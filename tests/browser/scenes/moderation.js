@@ -68,6 +68,19 @@ function preparePlace(route) {
   return prepareRoute(route, (_backend, { place }) => ({ placeId: place.id }));
 }
 
+function prepareContent(kind) {
+  return prepareRoute('ModeratePlaceContent', async (backend, { place, member }) => {
+    await backend.addReview(place, { ownerReply: 'Thank you.', replyAt: '2027-01-13' });
+    await backend.addReview(place, { status: 'hidden', hiddenReason: 'Spam or advertising' });
+    await backend.addPlacePhoto(place, member);
+    return { placeId: place.id, kind };
+  });
+}
+
+function showHiddenContent({ page }) {
+  return page.getByRole('radio', { name: 'Hidden' }).click();
+}
+
 async function fillQueues(backend, data) {
   for (const queue of ['reports', 'flags', 'claims', 'photos', 'products']) {
     await QUEUE_FILLERS[queue](backend, data);
@@ -145,13 +158,11 @@ export const SCENES = [
       return { placeId: duplicate.id };
     }),
   },
-  {
-    name: 'place-reviews',
-    prepare: prepareRoute('ModeratePlaceContent', async (backend, { place }) => {
-      await backend.addReview(place, { ownerReply: 'Thank you.', replyAt: '2027-01-13' });
-      return { placeId: place.id, kind: 'reviews' };
-    }),
-  },
+  { name: 'place-reviews', prepare: prepareContent('reviews') },
+  { name: 'place-reviews-hidden', prepare: prepareContent('reviews'), act: showHiddenContent },
+  { name: 'place-photos', prepare: prepareContent('photos') },
+  { name: 'place-photos-empty', prepare: prepareContent('photos'), act: showHiddenContent },
+  { name: 'reply-removal', prepare: prepareContent('reviews'), act: pressButtons('Remove reply') },
   ...Object.entries({
     log: 'DecisionLog',
     suspensions: 'SuspendedMembers',
