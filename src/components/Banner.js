@@ -33,7 +33,13 @@ export default function Banner({
       onPress={() => action.onPress()}
       style={[styles.action, isNarrow ? styles.actionBelow : styles.actionBeside]}
     >
-      <AppText variant="secondary" weight="bold" color={tone} isCentered={!isNarrow}>
+      <AppText
+        variant="secondary"
+        weight="bold"
+        color={tone}
+        isCentered={!isNarrow}
+        style={isNarrow && styles.link}
+      >
         {action.label}
       </AppText>
     </Touchable>
@@ -67,6 +73,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET,
     justifyContent: 'center',
   },
+  link: { textDecorationLine: 'underline' },
   actionBeside: { maxWidth: '36%', marginVertical: -SPACING.sm },
   actionBelow: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
 });

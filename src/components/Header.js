@@ -5,6 +5,7 @@ import AppText from './AppText.js';
 import BackButton from './BackButton.js';
 import Column from './Column.js';
 import GradientBackground from './GradientBackground.js';
+import MemberText from './MemberText.js';
 import Row from './Row.js';
 
 /** `leading` replaces the title; `actions` are header IconButtons; children go below the bar. */
@@ -35,9 +36,9 @@ export default function Header({
             </AppText>
           ) : null}
           {subtitle ? (
-            <AppText variant="secondary" color="onHeaderSecondary" numberOfLines={1}>
+            <MemberText variant="secondary" color="onHeaderSecondary" numberOfLines={1}>
               {subtitle}
-            </AppText>
+            </MemberText>
           ) : null}
         </Column>
         {actions && <Row>{actions}</Row>}

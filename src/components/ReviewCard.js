@@ -48,6 +48,7 @@ export default function ReviewCard({ review, header, actions, footer, children }
           icon="eye-off-outline"
           title={t('review.hidden')}
           message={review.hiddenReason}
+          isMemberText
         />
       )}
       <MemberText>{review.text}</MemberText>

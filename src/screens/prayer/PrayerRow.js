@@ -29,7 +29,7 @@ export default function PrayerRow({ name, time, note, isNext = false, reminder }
     <View style={[styles.row, isNext && { backgroundColor: colors.accent }]}>
       <Container
         accessible
-        aria-label={joinDetails([title, formatTime(time), isNext && t('prayer.next'), subtitle])}
+        aria-label={joinDetails([title, subtitle, formatTime(time), isNext && t('prayer.next')])}
         {...(reminder ? { onPress: reminder.onEdit } : { role: 'group' })}
         style={styles.details}
       >

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, FlatList } from 'react-native';
 import { navigationRef } from '../../../src/navigation/navigationRef.js';
 import { browseCity } from '../../../src/stores/searchStore.js';
@@ -6,13 +6,21 @@ import { AMSTERDAM } from '../../support/deviceOptions.js';
 import { createTestServices, launchApp, navigateTo, renderApp } from '../../support/renderApp.js';
 import { restartOffline } from '../../support/savedCity.js';
 import { setUpBackend } from '../../support/setUpBackend.js';
-import { pressLabel, pressTab, pressText } from '../../support/userActions.js';
+import { pressLabel, pressTab, pressText, typeText } from '../../support/userActions.js';
 
 const backend = setUpBackend();
 const SEARCH_TAB = { route: 'Tabs', params: { screen: 'Search' } };
 
 function listWrites({ httpAdapter }) {
   return httpAdapter.requests.filter(({ method }) => method !== 'get');
+}
+
+/** Returns the function that lets the held requests reach the server. */
+function holdRequests({ httpAdapter }) {
+  let releaseRequests;
+  const released = new Promise((resolve) => (releaseRequests = resolve));
+  httpAdapter.intercept = (_config, send) => released.then(send);
+  return releaseRequests;
 }
 
 describe('A write', () => {
@@ -45,6 +53,21 @@ describe('A write', () => {
     await screen.findByText(/Something went wrong/);
 
     expect(listWrites(services)).toHaveLength(1);
+  });
+
+  it('closes no other screen when it ends after its form was left', async () => {
+    const services = await renderPlaceAsMember();
+    const releaseRequests = holdRequests(services);
+    await navigateTo('EditName');
+    await typeText('Display name', 'New name');
+    await pressText('Save');
+    await pressLabel('Back');
+    await pressText('Discard');
+
+    await act(async () => releaseRequests());
+    await waitFor(() => expect(services.haptics.events).toContain('success'));
+
+    expect(navigationRef.getCurrentRoute().name).toBe('PlaceDetail');
   });
 });
 
@@ -88,9 +111,7 @@ it('scrolls the results to the nearest place when a filter changes', async () =>
 
 it('announces nothing from a screen that is out of view', async () => {
   const services = createTestServices(backend);
-  let releaseRequests;
-  const released = new Promise((resolve) => (releaseRequests = resolve));
-  services.httpAdapter.intercept = (_config, send) => released.then(send);
+  const releaseRequests = holdRequests(services);
   await launchApp(services);
   await navigateTo('Qibla');
   AccessibilityInfo.announceForAccessibility.mockClear();

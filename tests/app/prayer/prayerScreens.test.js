@@ -42,7 +42,7 @@ describe('Prayer times', () => {
     await openPrayerTimes({ time: '2027-06-21T22:01:00Z' });
     expect(screen.getByText('in 8 min')).toBeOnTheScreen();
     expect(
-      screen.getByLabelText('Isha · 00:09 · Next prayer · Still to come tonight'),
+      screen.getByLabelText('Isha · Still to come tonight · 00:09 · Next prayer'),
     ).toBeOnTheScreen();
   });
 
