@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Column from '../../components/Column.js';
 import HeaderCard from '../../components/HeaderCard.js';
+import MemberText from '../../components/MemberText.js';
 import Row from '../../components/Row.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { joinDetails } from '../../utils/format.js';
@@ -19,9 +20,9 @@ export default function ResultSummary({ scan }) {
   return (
     <HeaderCard>
       <Column>
-        <AppText variant="secondary" color="onHeader" numberOfLines={2}>
+        <MemberText variant="secondary" color="onHeader" numberOfLines={2}>
           {getScanTitle(scan, t)}
-        </AppText>
+        </MemberText>
         <AppText role="heading" variant="title" color="onHeader">
           {headline}
         </AppText>

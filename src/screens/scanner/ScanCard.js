@@ -6,6 +6,7 @@ import Card from '../../components/Card.js';
 import Column from '../../components/Column.js';
 import IconButton from '../../components/IconButton.js';
 import IconTile from '../../components/IconTile.js';
+import MemberText from '../../components/MemberText.js';
 import Row from '../../components/Row.js';
 import Touchable from '../../components/Touchable.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -24,12 +25,12 @@ export default function ScanCard({ scan, onOpen, onDelete }) {
         <IconTile icon={scan.source === 'photo' ? 'text-recognition' : 'barcode'} color={tone} />
         <Column isFlexible gap="xs">
           <Column>
-            <AppText variant="label" numberOfLines={2}>
+            <MemberText variant="label" numberOfLines={2}>
               {title}
-            </AppText>
-            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+            </MemberText>
+            <MemberText variant="secondary" color="textSecondary" numberOfLines={1}>
               {scan.previewIngredients.join(', ')}
-            </AppText>
+            </MemberText>
           </Column>
           <Row isWrapping style={styles.details}>
             <Badge tone={tone} icon={icon} label={headline} />

@@ -50,6 +50,7 @@ export default function PlaceContentScreen({ route }) {
           <EmptyState
             icon={status === 'hidden' ? 'eye-check-outline' : 'tray-remove'}
             title={t(`moderation.content.empty.${status}`)}
+            message={t(`moderation.content.emptyMessage.${status}`)}
           />
         }
       />
