@@ -3,7 +3,7 @@ import { createLocalTimeLookup } from '../../../domain/timeZones.js';
 import { createParameterError } from '../errors.js';
 import { formatJsonList } from '../http/jsonText.js';
 import { findNearestPlaces } from './nearestPlaces.js';
-import { formatPlaceSummary } from './placeQueries.js';
+import { formatPlaceSummary, SUMMARY_JSON_COLUMNS } from './placeQueries.js';
 
 const MAXIMUM_PLACE_COUNT = 400;
 
@@ -31,6 +31,7 @@ export async function searchPlacesInArea(database, { south, west, north, east, .
     database,
     { ...filters, ...center, bounds },
     {
+      columns: SUMMARY_JSON_COLUMNS,
       radiusMeters: computeEnclosingRadiusMeters(center, bounds),
       limit: MAXIMUM_PLACE_COUNT + 1,
       lookUpLocalTime,

@@ -7,7 +7,7 @@ import { createLocalTimeLookup } from '../../../domain/timeZones.js';
 import { decodeCursor, encodeCursor, isUuid } from '../http/cursors.js';
 import { formatJsonList } from '../http/jsonText.js';
 import { findNearestPlaces } from './nearestPlaces.js';
-import { formatPlaceSummary } from './placeQueries.js';
+import { formatPlaceSummary, SUMMARY_JSON_COLUMNS } from './placeQueries.js';
 
 const MAXIMUM_RADIUS_METERS = 50_000;
 
@@ -27,6 +27,7 @@ export async function searchNearbyPlaces(database, { radius, cursor, ...filters 
   const fixedRadiusMeters = after?.radiusMeters ?? radius;
   const lookUpLocalTime = createLocalTimeLookup(now);
   const rows = await findNearestPlaces(database, filters, {
+    columns: SUMMARY_JSON_COLUMNS,
     radiusMeters: fixedRadiusMeters ?? WIDE_RADIUS_METERS,
     limit: SEARCH_PAGE_SIZE + 1,
     after,

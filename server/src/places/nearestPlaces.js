@@ -2,10 +2,9 @@ import { COUNTRY_TIME_ZONES } from '../../../domain/countries.js';
 import { toCartesianPoint } from '../../../domain/distance.js';
 import { parseSearchTerms } from '../../../domain/textSearch.js';
 import { formatFilterQuery } from './filterKeys.js';
-import { SUMMARY_JSON_COLUMNS } from './placeQueries.js';
 import { formatSearchQuery } from './searchKeys.js';
 
-// The text of a statement depends only on which filters are set, so their number is bounded.
+// The text of a statement depends only on its columns and on which filters are set, so their number is bounded.
 const statementNames = new Map();
 
 function getStatementName(sql) {
@@ -36,16 +35,17 @@ function buildOpenCondition(openMinutes, bind) {
 
 /**
  * Returns up to `limit` matches within `radiusMeters` that sort after `after`, nearest first, as
- * rows of SUMMARY_JSON_COLUMNS with `distanceMeters`. `filters` are those of openapi/places.yaml.
+ * rows of `columns` and `distanceMeters`. `filters` are those of openapi/places.yaml.
  */
 export function findNearestPlaces(
   database,
   filters,
-  { radiusMeters, limit, after, lookUpLocalTime },
+  { columns, radiusMeters, limit, after, lookUpLocalTime },
 ) {
   const { values, bind } = createQueryValues();
   const origin = bind(`(${toCartesianPoint(filters)})`, 'cube');
   const radius = bind(radiusMeters, 'float8');
+  const rowCount = bind(limit, 'int');
   const distance = `(position <-> ${origin})`;
   const openMinutes = filters.openNow
     ? COUNTRY_TIME_ZONES.map((timeZone) => lookUpLocalTime(timeZone).minuteOfWeek)
@@ -69,13 +69,13 @@ export function findNearestPlaces(
   ].filter(Boolean);
 
   // The position index yields the matches nearest first. ORDER BY distance, id would prevent that,
-  // so ties are sorted outside. coalesce and the subquery hide the row conditions and the limit
-  // from the planner, which would expect few matches and sort every place within the radius.
-  const sql = `SELECT ${SUMMARY_JSON_COLUMNS}, distance_meters FROM (
+  // so ties are sorted outside. coalesce hides the row conditions from the planner, which would
+  // otherwise expect few matches and sort every place within the radius.
+  const sql = `SELECT ${columns}, distance_meters FROM (
       SELECT *, ${distance} AS distance_meters FROM places
       WHERE ${indexConditions.join(' AND ')} AND coalesce(${rowConditions.join(' AND ')}, false)
-      ORDER BY ${distance} FETCH FIRST (SELECT ${limit}) ROWS WITH TIES
+      ORDER BY ${distance} FETCH FIRST ${rowCount} ROWS WITH TIES
     ) AS places
-    ORDER BY distance_meters, id LIMIT ${limit}`;
+    ORDER BY distance_meters, id LIMIT ${rowCount}`;
   return database.queryRows(sql, values, getStatementName(sql));
 }

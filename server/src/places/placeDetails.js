@@ -9,7 +9,9 @@ const PLACE_DETAILS_SQL = `
   SELECT ${PUBLIC_PLACE_COLUMNS}, owner_id IS NOT NULL AS is_claimed,
     CASE WHEN owner_id = $4 THEN owner_id END AS owner_id,
     (SELECT json_build_object('id', id, 'issuer', issuer, 'validUntil', valid_until, 'imageKey', image_key)
-     FROM certificates WHERE place_id = places.id AND status = 'verified') AS certificate,
+     FROM certificates
+     WHERE places.certified_until IS NOT NULL AND place_id = places.id AND status = 'verified'
+    ) AS certificate,
     (SELECT coalesce(json_agg(json_build_object('id', id, 'name', name, 'price', price, 'note', note)
        ORDER BY sort_index), '[]')
      FROM menu_items WHERE place_id = places.id) AS menu,

@@ -1,21 +1,27 @@
-import { toCartesianPoint } from '../../../domain/distance.js';
+import { CATEGORIES } from '../../../domain/categories.js';
 import { WIDE_RADIUS_METERS } from '../../../domain/searchRadius.js';
 import { toSnapshotPlace } from '../../../domain/snapshotPlace.js';
 import { formatJsonList } from '../http/jsonText.js';
+import { findNearestPlaces } from '../places/nearestPlaces.js';
 import { listPlaceDetails } from '../places/placeDetails.js';
 
 export const MAXIMUM_PLACE_COUNT = 3000;
 // The app saves a snapshot as one AsyncStorage entry, which Android limits to 2 MiB.
 export const MAXIMUM_SNAPSHOT_BYTES = 1_900_000;
 
-function findPlacesByPriority(database, center) {
-  return database.queryRows(
-    `SELECT id FROM places
-     WHERE status = 'active' AND position <@ cube_enlarge($1::cube, $2, 3) AND position <-> $1::cube <= $2
-     ORDER BY category <> 'mosque', position <-> $1::cube, id
-     LIMIT ${MAXIMUM_PLACE_COUNT + 1}`,
-    [`(${toCartesianPoint(center)})`, WIDE_RADIUS_METERS],
-  );
+const OTHER_CATEGORIES = CATEGORIES.filter((category) => category !== 'mosque');
+
+/** Returns one row more than the cap when there are more places. */
+async function findPlacesByPriority(database, center) {
+  const findPlaces = (category, limit) =>
+    findNearestPlaces(
+      database,
+      { ...center, category },
+      { columns: 'id', radiusMeters: WIDE_RADIUS_METERS, limit },
+    );
+  const mosques = await findPlaces(['mosque'], MAXIMUM_PLACE_COUNT + 1);
+  const others = await findPlaces(OTHER_CATEGORIES, MAXIMUM_PLACE_COUNT + 1 - mosques.length);
+  return [...mosques, ...others];
 }
 
 /** Returns GET /snapshot as JSON text: mosques first, then the nearest places, up to both caps. */
