@@ -1,15 +1,16 @@
-import { LONG_TERM_LENGTH, WILDCARD } from '../../../domain/textSearch.js';
+import { LONG_TERM_LENGTH } from '../../../domain/textSearch.js';
 
 // The position index can look up only whole keys, so it holds fragments of a place's words. A
 // fragment query admits every place that matches a term and few others; search_keys then decides.
-// Each function takes an array of letters.
 
 const TRIGRAM_LENGTH = 3;
 const EDGE_LENGTH = 2;
 
-const formatPrefixKey = (letters) => `^${letters.slice(0, EDGE_LENGTH).join('')}`;
-const formatHeadKey = (letters) => `${letters.length}^${letters.slice(0, EDGE_LENGTH).join('')}`;
-const formatTailKey = (letters) => `${letters.length}$${letters.slice(-EDGE_LENGTH).join('')}`;
+const getHead = (letters) => letters.slice(0, EDGE_LENGTH).join('');
+const formatPrefixKey = (letters) => `^${getHead(letters)}`;
+const formatHeadKey = (letters, termLength) => `${termLength}^${getHead(letters)}`;
+const formatTailKey = (letters, termLength) =>
+  `${termLength}$${letters.slice(-EDGE_LENGTH).join('')}`;
 
 function listTrigrams(letters) {
   return letters
@@ -17,22 +18,31 @@ function listTrigrams(letters) {
     .map((_letter, index) => letters.slice(index, index + TRIGRAM_LENGTH).join(''));
 }
 
-/** 'fatih' gives ^f, ^fa, 5^fa, 5$ih, fat, ati and tih. */
+/**
+ * 'fatih' gives the prefixes ^f and ^fa, the trigrams fat, ati and tih, and its head and tail for
+ * each length that a term with one typo can have: 4^fa, 4$ih, 5^fa, 5$ih, 6^fa and 6$ih.
+ */
 export function listFragmentKeys(word) {
   const letters = [...word];
+  const typoKeys = [letters.length - 1, letters.length, letters.length + 1]
+    .filter((termLength) => termLength >= LONG_TERM_LENGTH)
+    .flatMap((termLength) => [
+      formatHeadKey(letters, termLength),
+      formatTailKey(letters, termLength),
+    ]);
   return [
     formatPrefixKey(letters.slice(0, 1)),
     formatPrefixKey(letters),
-    formatHeadKey(letters),
-    formatTailKey(letters),
     ...listTrigrams(letters),
+    ...typoKeys,
   ];
 }
 
-/** A pattern has at most one wildcard, so either its head or its tail is free of it. */
-function formatTypoKey(letters) {
-  const headKey = formatHeadKey(letters);
-  return headKey.includes(WILDCARD) ? formatTailKey(letters) : headKey;
+/** A typo that changes the head leaves the pattern's tail free of wildcards. */
+function formatTypoKey(patternLetters, termLetters) {
+  const formatKey =
+    getHead(patternLetters) === getHead(termLetters) ? formatHeadKey : formatTailKey;
+  return formatKey(patternLetters, termLetters.length);
 }
 
 /**
@@ -45,6 +55,6 @@ export function listFragmentAlternatives({ text, typoPatterns }) {
   const trigrams = listTrigrams(letters);
   const exactKeys =
     text.length < LONG_TERM_LENGTH ? [formatPrefixKey(letters), ...trigrams] : trigrams;
-  const typoKeys = typoPatterns.map((pattern) => formatTypoKey([...pattern]));
+  const typoKeys = typoPatterns.map((pattern) => formatTypoKey([...pattern], letters));
   return [exactKeys.join(' & '), ...new Set(typoKeys)];
 }
