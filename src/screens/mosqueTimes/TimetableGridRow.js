@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { getWeekdayIndex } from '../../../domain/calendarDate.js';
 import { FRIDAY_INDEX } from '../../../domain/mosqueTimes.js';
 import { WEEKDAYS } from '../../../domain/openingHours.js';
 import AppText from '../../components/AppText.js';
 import { useTheme } from '../../components/ThemeContext.js';
-import Touchable from '../../components/Touchable.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { SPACING, TOUCH_TARGET } from '../../utils/theme.js';
 
@@ -30,16 +29,11 @@ export default function TimetableGridRow({ day, names, isToday, isFlagged, onPre
       .filter((name) => day[name])
       .map((name) => `${t(`prayerName.${name}`)} ${day[name]}`),
   ];
-  const Container = onPress ? Touchable : View;
+  const label = descriptions.join(', ');
   const textProps = { variant: 'secondary', color: foreground, maxFontSizeMultiplier: 1.1 };
 
-  return (
-    <Container
-      accessible
-      aria-label={descriptions.join(', ')}
-      {...(onPress ? { onPress: () => onPress(day.date) } : { role: 'group' })}
-      style={[styles.row, { backgroundColor: colors[background] }]}
-    >
+  const cells = (
+    <>
       <View style={styles.cells}>
         <View style={styles.date}>
           <AppText {...textProps} weight="bold">
@@ -68,12 +62,44 @@ export default function TimetableGridRow({ day, names, isToday, isFlagged, onPre
           {t('place.jumuahAt', { time: day.jumuah })}
         </AppText>
       )}
-    </Container>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View
+        accessible
+        role="group"
+        aria-label={label}
+        style={[styles.row, { backgroundColor: colors[background] }]}
+      >
+        {cells}
+      </View>
+    );
+  }
+  // The button lies behind the cells, so that its name is the label and not the bare times.
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => onPress(day.date)}
+        style={({ pressed }) => [
+          StyleSheet.absoluteFill,
+          styles.row,
+          { backgroundColor: colors[pressed ? 'primaryTint' : background] },
+        ]}
+      />
+      <View aria-hidden style={styles.overlay}>
+        {cells}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { borderRadius: 10 },
+  overlay: { pointerEvents: 'none' },
   cells: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET },
   date: { width: DATE_COLUMN_WIDTH, alignItems: 'center' },
   weekday: { fontSize: 10, lineHeight: 14 },
