@@ -3,6 +3,7 @@ import AppText from '../../components/AppText.js';
 import Column from '../../components/Column.js';
 import IconButton from '../../components/IconButton.js';
 import Row from '../../components/Row.js';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { addMonths } from '../../utils/calendarMonth.js';
 
@@ -11,6 +12,8 @@ export default function MonthSwitcher({ month, firstMonth, lastMonth, isOnHeader
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const variant = isOnHeader ? 'header' : 'tinted';
+  const title = formatDate(`${month}-01`, 'monthYear');
+  useChangeAnnouncement(title);
   return (
     <Row>
       <IconButton
@@ -23,12 +26,12 @@ export default function MonthSwitcher({ month, firstMonth, lastMonth, isOnHeader
       <Column isFlexible>
         <AppText
           role="heading"
-          aria-live="polite"
+
           variant="section"
           color={isOnHeader ? 'onHeader' : 'text'}
           isCentered
         >
-          {formatDate(`${month}-01`, 'monthYear')}
+          {title}
         </AppText>
       </Column>
       <IconButton
