@@ -202,6 +202,10 @@ schemas:
           hiddenReason: { type: string, nullable: true }
           ownerReply: { type: string, nullable: true }
           replyAt: { type: string, format: date-time, nullable: true }
+          replyRemovalReason:
+            type: string
+            nullable: true
+            description: Why a moderator removed the reply. Only its author gets it.
           editedAt: { type: string, format: date-time, nullable: true }
   OwnReview:
     allOf:

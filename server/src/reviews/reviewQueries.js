@@ -10,6 +10,10 @@ const REVIEW_COLUMNS = `reviews.id, reviews.place_id, reviews.rating, reviews.te
   reviews.hidden_reason, reviews.owner_reply, reviews.reply_at, reviews.edited_at,
   reviews.created_at, users.display_name AS author_name,
   reviews.user_id IS NOT DISTINCT FROM $1 AS is_own,
+  (SELECT reason FROM moderation_decisions
+   WHERE subject_user_id = $1 AND item_id = reviews.id AND action = 'remove_reply'
+     AND reviews.owner_reply IS NULL
+   ORDER BY created_at DESC LIMIT 1) AS reply_removal_reason,
   (SELECT coalesce(json_agg(json_build_object('id', id, 'key', key, 'status', status,
      'hiddenReason', hidden_reason) ORDER BY sort_index, id), '[]')
    FROM photos WHERE review_id = reviews.id AND (photos.user_id = $1 OR ${IS_PHOTO_PUBLIC})
