@@ -47,6 +47,8 @@ async function listAxeViolations(page) {
   const rules = Object.fromEntries(WEB_ONLY_RULES.map((rule) => [rule, { enabled: false }]));
   const { violations } = await page.evaluate((options) => globalThis.axe.run(options), {
     rules,
+    // axe takes joined Arabic letters for an icon ligature. No difference in pixels exceeds this.
+    checks: { 'label-content-name-mismatch': { options: { pixelThreshold: 2 } } },
     resultTypes: ['violations'],
   });
   return violations
@@ -62,10 +64,15 @@ export async function auditScene(scene, environment) {
   const { page, problems, showVariant } = await openScene(scene, environment);
   await page.addScriptTag({ content: axe.source });
   for (const language of UI_LANGUAGES) {
-    await showVariant({ language, themeMode: language === 'ar' ? 'dark' : 'light', size: 'small' });
+    const themeMode = language === 'ar' ? 'dark' : 'light';
+    await showVariant({ language, themeMode, size: 'small' });
     const findings = await page.evaluate(listLayoutProblems);
     // One pass in each theme and direction.
-    if (language === 'en' || language === 'ar') findings.push(...(await listAxeViolations(page)));
+    if (language === 'en' || language === 'ar') {
+      // axe ignores text below the edge of a scroll view, and then misjudges the label of its row.
+      await showVariant({ language, themeMode, size: 'tall' });
+      findings.push(...(await listAxeViolations(page)));
+    }
     problems.push(...findings.map((finding) => `${language}: ${finding}`));
   }
   await page.close();

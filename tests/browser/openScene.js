@@ -1,7 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createDeviceOptions } from '../support/deviceOptions.js';
 
-export const VIEWPORTS = { large: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+export const VIEWPORTS = {
+  large: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tall: { width: 320, height: 2000 },
+};
 
 const IDLE_MILLISECONDS = 150;
 const IDLE_TIMEOUT_MILLISECONDS = 5000;
