@@ -21,7 +21,7 @@ export default function SubmitFooter({
   return (
     <>
       {hasFieldErrors && (
-        <Banner tone="danger" message={fieldErrorMessage ?? t('suggestion.incomplete')} />
+        <Banner tone="danger" message={fieldErrorMessage ?? t('form.incomplete')} />
       )}
       <ErrorBanner error={write.error} onRetry={onSubmit} />
       {progress !== null && <ProgressBar progress={progress} />}
