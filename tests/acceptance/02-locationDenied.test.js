@@ -23,6 +23,6 @@ it('2. Location denied: the list is centred on the chosen city, and no prompt ap
   await restartApp(services);
 
   expect(await screen.findByText('Bakery in Rotterdam')).toBeOnTheScreen();
-  expect(screen.queryByText('Bakery in Amsterdam')).toBeNull();
+  expect(screen.queryByText('Bakery in Amsterdam')).not.toBeOnTheScreen();
   expect(services.location.requestCount).toBe(1);
 });

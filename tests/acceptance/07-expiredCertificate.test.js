@@ -13,5 +13,5 @@ it('7. Certificate with validUntil yesterday: the place is not shown as certifie
   await pressText('Sample grill');
 
   expect(await screen.findByText('Not verified yet')).toBeOnTheScreen();
-  expect(screen.queryByText(/Certified/)).toBeNull();
+  expect(screen.queryByText(/Certified/)).not.toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ it('10. shows the reply under the review, refuses a second one and allows an edi
   await pressText('Publish reply');
   expect(await screen.findByText('Thank you for coming.')).toBeOnTheScreen();
 
-  expect(screen.queryByText('Reply')).toBeNull();
+  expect(screen.queryByText('Reply')).not.toBeOnTheScreen();
   await expect(createReply(review.id, 'A second reply.', {})).rejects.toMatchObject({
     status: 409,
     code: 'reply_exists',
@@ -30,5 +30,5 @@ it('10. shows the reply under the review, refuses a second one and allows an edi
 
   await navigateTo('PlaceDetail', { placeId: place.id });
   expect(await screen.findByText('Thank you, you are always welcome.')).toBeOnTheScreen();
-  expect(screen.queryByText('Thank you for coming.')).toBeNull();
+  expect(screen.queryByText('Thank you for coming.')).not.toBeOnTheScreen();
 });

@@ -154,7 +154,7 @@ describe('with a provider', () => {
     await pressTab('Scanner');
 
     await screen.findByText('Continue with Google');
-    expect(screen.queryByText('Continue with Apple')).toBeNull();
+    expect(screen.queryByText('Continue with Apple')).not.toBeOnTheScreen();
     await pressText('Continue with Google');
     await waitFor(() => expect(isSignInOpen()).toBe(false));
     expect(getRouteName()).toBe('Scanner');

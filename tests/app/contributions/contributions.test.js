@@ -75,8 +75,8 @@ describe('confirmations', () => {
 
     await screen.findByText('No photos yet');
 
-    await waitFor(() => expect(screen.queryByText('Confirm halal')).toBeNull());
-    expect(screen.queryByText('Write a review')).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Confirm halal')).not.toBeOnTheScreen());
+    expect(screen.queryByText('Write a review')).not.toBeOnTheScreen();
   });
 });
 

@@ -94,7 +94,7 @@ describe('a guest who signs in on a place returns to', () => {
 
     await pressText('Block');
     await screen.findByText('No photos yet');
-    await waitFor(() => expect(screen.queryByText('Yusuf')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Yusuf')).not.toBeOnTheScreen());
   });
 });
 

@@ -120,8 +120,8 @@ it('evaluates certificates and offers for the present moment while offline', asy
   await pressText('Sample grill');
 
   expect(await screen.findByText('Later offer')).toBeOnTheScreen();
-  expect(screen.queryByText('Ended offer')).toBeNull();
-  expect(screen.queryByText(/Certified/)).toBeNull();
+  expect(screen.queryByText('Ended offer')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Certified/)).not.toBeOnTheScreen();
 });
 
 it('draws map pins while offline', async () => {
@@ -152,7 +152,7 @@ it('recovers by itself on reconnecting', async () => {
   await act(async () => services.network.setConnected(true));
 
   expect(await screen.findByText('Opened meanwhile')).toBeOnTheScreen();
-  expect(screen.queryByText('Offline – saved city')).toBeNull();
+  expect(screen.queryByText('Offline – saved city')).not.toBeOnTheScreen();
 });
 
 it('notices on return to the app a connection that came back unreported', async () => {
@@ -162,7 +162,7 @@ it('notices on return to the app a connection that came back unreported', async 
   services.network.isConnected = true;
   await act(async () => services.system.enterForeground());
 
-  expect(screen.queryByText('Offline – saved city')).toBeNull();
+  expect(screen.queryByText('Offline – saved city')).not.toBeOnTheScreen();
 });
 
 it('says that the copy is not saved when the storage is full', async () => {
@@ -175,7 +175,7 @@ it('says that the copy is not saved when the storage is full', async () => {
   await navigateTo('SavedCity');
   await screen.findByText(/1 place/);
 
-  await waitFor(() => expect(screen.queryByText(/are kept on your phone/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/are kept on your phone/)).not.toBeOnTheScreen());
 });
 
 it('shows prayer times on a first launch without a connection', async () => {

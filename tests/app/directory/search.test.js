@@ -83,7 +83,7 @@ describe('Search', () => {
     await act(async () => answerSlowSearch());
 
     expect(screen.getByText('Dimashq')).toBeOnTheScreen();
-    expect(screen.queryByText('Anadolu')).toBeNull();
+    expect(screen.queryByText('Anadolu')).not.toBeOnTheScreen();
   });
 
   it('does not re-render an unchanged row while typing', async () => {

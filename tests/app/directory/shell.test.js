@@ -150,7 +150,7 @@ it('closes a sheet with its Close button', async () => {
 
   await pressLabel('Close');
 
-  expect(screen.queryByText('Any language')).toBeNull();
+  expect(screen.queryByText('Any language')).not.toBeOnTheScreen();
 });
 
 it('follows the phone’s language when the settings cannot be read', async () => {

@@ -41,7 +41,7 @@ describe('queues', () => {
     await backend.addMemberClaim(place, user);
     await renderApp(backend, { user, route: 'ModerationQueue', params: { queue: 'claims' } });
     await screen.findByText(/another moderator has to decide/);
-    expect(screen.queryByText('Approve')).toBeNull();
+    expect(screen.queryByText('Approve')).not.toBeOnTheScreen();
   });
 
   it('asks for the reason of a rejection', async () => {

@@ -17,7 +17,7 @@ export function movePin(position) {
 
 /** Waits until a decision has been accepted and its form has closed. */
 export function waitForFormToClose() {
-  return waitFor(() => expect(screen.queryByText('Why?')).toBeNull());
+  return waitFor(() => expect(screen.queryByText('Why?')).not.toBeOnTheScreen());
 }
 
 export async function submitWithReason(buttonName, reason) {

@@ -76,7 +76,7 @@ it('shows a place as certified from the verification until the expiry', async ()
   await backend.setServerTime(time);
   await switchPhone({ ...getPlaceRoute('PlaceDetail', place), time });
   await screen.findByText('Confirm halal');
-  expect(screen.queryByText('Certified halal')).toBeNull();
+  expect(screen.queryByText('Certified halal')).not.toBeOnTheScreen();
 });
 
 it('finds a suggested place in Search once a moderator has added it', async () => {
@@ -139,7 +139,7 @@ describe("from a place's page", () => {
     await pressLabel('Options: Review by Yusuf');
     await pressText('Hide review');
     await submitWithReason('Hide review', 'Spam or advertising');
-    await waitFor(() => expect(screen.queryByText(review.text)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(review.text)).not.toBeOnTheScreen());
   });
 
   it('hides a photo from the viewer', async () => {
@@ -161,7 +161,7 @@ describe("from a place's page", () => {
 
     await switchPhone({ user: owner, ...getPlaceRoute('ReviewInbox', place) });
     await screen.findByText(review.text);
-    expect(screen.queryByText('Never come back.')).toBeNull();
+    expect(screen.queryByText('Never come back.')).not.toBeOnTheScreen();
     expect(screen.getByText('Offensive or hateful')).toBeOnTheScreen();
   });
 });

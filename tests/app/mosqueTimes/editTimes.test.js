@@ -59,7 +59,7 @@ describe("a mosque's page", () => {
     await backend.setIqamaRules(place, { asr: { time: '14:15' } });
     await openScreen('PlaceDetail');
     expect(await screen.findByText('Ask')).toBeOnTheScreen();
-    expect(screen.queryByText('14:15')).toBeNull();
+    expect(screen.queryByText('14:15')).not.toBeOnTheScreen();
   });
 });
 

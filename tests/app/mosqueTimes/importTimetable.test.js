@@ -43,7 +43,7 @@ it("shows an imported timetable on the mosque's page and leaves Home unchanged",
   await pressLabel('Back');
   await pressLabel('Back');
   expect(await screen.findAllByText(CALCULATED_ASR)).not.toHaveLength(0);
-  expect(screen.queryByText('14:38')).toBeNull();
+  expect(screen.queryByText('14:38')).not.toBeOnTheScreen();
 });
 
 it('asks for the year and month, names the dates an hour off, and corrects them', async () => {

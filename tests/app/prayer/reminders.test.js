@@ -54,7 +54,7 @@ describe('permission', () => {
     notifier.status = 'granted';
     await act(async () => system.enterForeground());
     expect(screen.getByRole('switch', { name: 'Reminder for Fajr' })).toBeEnabled();
-    expect(screen.queryByText('Notifications are off')).toBeNull();
+    expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
   });
 
   it('for exact alarms is offered once, at the first reminder', async () => {
@@ -62,7 +62,7 @@ describe('permission', () => {
     await pressText('Open settings');
     await pressLabel('Reminder for Fajr');
     expect(notifier.exactAlarmSettingOpenCount).toBe(1);
-    expect(screen.queryByText('Get reminders on time')).toBeNull();
+    expect(screen.queryByText('Get reminders on time')).not.toBeOnTheScreen();
   });
 });
 

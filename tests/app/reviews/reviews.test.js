@@ -100,7 +100,7 @@ describe('the review form', () => {
 
     await screen.findByRole('progressbar', { name: 'Uploading', value: { now: 25 } });
     await act(async () => failUpload(createNetworkError()));
-    await waitFor(() => expect(screen.queryByLabelText('Uploading')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Uploading')).not.toBeOnTheScreen());
   });
 
   it('sends the kept input after an expired session is renewed', async () => {
