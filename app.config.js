@@ -6,17 +6,15 @@ const LANGUAGES = ['en', 'ar', 'tr', 'nl', 'fr', 'de'];
 const BRAND_COLOR = '#0b7a6b';
 const DARK_BRAND_COLOR = '#0a4a48';
 
-const {
-  API_URL,
-  APP_ID = 'app.mahalla',
-  BUILD_NUMBER = '1',
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-  GOOGLE_WEB_CLIENT_ID,
-  GOOGLE_IOS_CLIENT_ID,
-  GOOGLE_SERVICES_JSON,
-  GOOGLE_SERVICE_INFO_PLIST,
-} = process.env;
+const API_URL = process.env.API_URL;
+const APP_ID = process.env.APP_ID ?? 'app.mahalla';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+const GOOGLE_WEB_CLIENT_ID = process.env.GOOGLE_WEB_CLIENT_ID;
+const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 if (!URL.canParse(API_URL) || new URL(API_URL).protocol !== 'https:') {
   throw new Error(`API_URL must be the server's https:// address, received ${API_URL}`);

@@ -53,7 +53,7 @@ module.exports = defineConfig([
         },
         {
           selector:
-            'JSXAttribute[name.name=/^(label|title|message|placeholder|aria-label|accessibilityLabel)$/] > Literal',
+            'JSXAttribute[name.name=/^(label|title|message|placeholder|aria-label|accessibilityLabel)$/] > Literal[value=/./]',
           message: 'Text that users see belongs in src/locales/.',
         },
       ],
