@@ -88,12 +88,10 @@ export function createSavedPlaceIndex(snapshotPlaces) {
 
     const radiusMeters = chooseRadiusMeters(nearestMatches);
     const matches = nearestMatches.filter((entry) => entry.distanceMeters <= radiusMeters);
-    const items = matches
-      .slice(0, itemCount)
-      .map(({ place, distanceMeters }) => ({
-        ...fromSnapshotPlace(place),
-        distanceMeters: Math.round(distanceMeters),
-      }));
+    const items = matches.slice(0, itemCount).map(({ place, distanceMeters }) => ({
+      ...fromSnapshotPlace(place),
+      distanceMeters: Math.round(distanceMeters),
+    }));
     return { items, radiusMeters, hasMore: matches.length > itemCount };
   }
 
