@@ -27,7 +27,7 @@ export function createAccountRouter(dependencies) {
 
   // A suspended member keeps the rights of access and erasure.
   router.get('/me/export', async ({ user }, response) => {
-    await exportLimiter.consume(user.id);
+    await exportLimiter.countRequest(user.id);
     response.json(await exportAccountData(dependencies, user.id));
   });
 

@@ -40,7 +40,7 @@ export function createAttemptCounter(database) {
     limit: ATTEMPTS_PER_CLIENT,
     durationSeconds: WINDOW_SECONDS,
   });
-  return (ipAddress) => limiter.consume(getClientNetwork(ipAddress));
+  return (ipAddress) => limiter.countRequest(getClientNetwork(ipAddress));
 }
 
 /**
@@ -55,8 +55,8 @@ export function createCodeSender({ config, database, mailer, clock }) {
 
   return async function sendCode({ purpose, email: typedEmail, language, ipAddress }) {
     const email = requireEmail(typedEmail);
-    await clientLimiter.consume(getClientNetwork(ipAddress));
-    await addressLimiter.consume(email);
+    await clientLimiter.countRequest(getClientNetwork(ipAddress));
+    await addressLimiter.countRequest(email);
 
     const code = generateCode();
     const expiresAt = new Date(clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000);

@@ -36,7 +36,7 @@ export function createContributionRouter({ database, clock }) {
 
   router.post('/places/:id/confirmations', async (request, response) => {
     const confirmation = readContribution(request);
-    await confirmationLimiter.consume(confirmation.userId);
+    await confirmationLimiter.countRequest(confirmation.userId);
     const isNew = await addConfirmation(database, confirmation);
     response.status(isNew ? 201 : 200).json(await getConfirmations(database, confirmation));
   });
@@ -49,7 +49,7 @@ export function createContributionRouter({ database, clock }) {
 
   router.post('/places/:id/reports', async (request, response) => {
     const report = readContribution(request);
-    await reportLimiter.consume(report.userId);
+    await reportLimiter.countRequest(report.userId);
     response.status(201).json(await createReport(database, report));
   });
 
@@ -59,7 +59,7 @@ export function createContributionRouter({ database, clock }) {
 
   router.post('/suggestions', async (request, response) => {
     const suggestion = readContribution(request);
-    await suggestionLimiter.consume(suggestion.userId);
+    await suggestionLimiter.countRequest(suggestion.userId);
     response.status(201).json(await createSuggestion(database, suggestion));
   });
 

@@ -7,7 +7,7 @@ function hashSubject(subject) {
 }
 
 /**
- * Returns a limiter that all server processes share. `consume(subject)` throws a 429 after
+ * Returns a limiter that all server processes share. `countRequest(subject)` throws a 429 after
  * `limit` calls in `durationSeconds`. Subjects are stored hashed, since they identify people.
  * Call it outside transactions: it takes a connection of its own.
  */
@@ -23,7 +23,7 @@ export function createRateLimiter(database, { name, limit, durationSeconds }) {
     duration: durationSeconds,
   });
 
-  async function consume(subject) {
+  async function countRequest(subject) {
     try {
       await limiter.consume(hashSubject(subject));
     } catch (rejection) {
@@ -39,7 +39,7 @@ export function createRateLimiter(database, { name, limit, durationSeconds }) {
     }
   }
 
-  return { consume };
+  return { countRequest };
 }
 
 export async function deleteExpiredRateLimits({ database }) {

@@ -3,14 +3,14 @@ import { UnavailableError } from '../errors.js';
 export const IMAGE_QUEUE_CAPACITY = 12;
 
 /**
- * Returns `enqueue(task)`, which runs one task at a time. sharp works on the thread pool that file
+ * Returns `enqueueTask(task)`, which runs one task at a time. sharp works on the thread pool that file
  * and DNS calls share, so parallel uploads would stall other requests.
  */
 export function createImageQueue() {
   let taskCount = 0;
   let lastTask = Promise.resolve();
 
-  return async function enqueue(task) {
+  return async function enqueueTask(task) {
     if (taskCount >= IMAGE_QUEUE_CAPACITY) {
       throw new UnavailableError(
         'uploads_busy',

@@ -46,7 +46,7 @@ export function createMediaRouter(dependencies) {
     const operation = 'uploadMedia';
     let key = await findIdempotentResourceId(database, { userId, operation, idempotencyKey });
     if (!key) {
-      await uploadLimiter.consume(userId);
+      await uploadLimiter.countRequest(userId);
       const encoded = await encodeUpload(file.buffer, purpose);
       key = await saveMedia(dependencies, { userId, purpose, idempotencyKey, ...encoded });
     }

@@ -41,7 +41,7 @@ export function createMosqueTimeRouter({ database, clock }) {
     const place = await getEditableMosque(database, access);
     const buffer = request.files?.[0]?.buffer;
     if (!buffer) throw createParameterError('file', 'must be an uploaded file');
-    await previewLimiter.consume(access.user.id);
+    await previewLimiter.countRequest(access.user.id);
     // Multipart fields are text.
     const { kind, year, month } = request.body;
     const options = { kind, year: year && Number(year), month: month && Number(month) };

@@ -17,7 +17,7 @@ export function createOwnershipRouter(dependencies) {
 
   router.post('/places/:id/claims', async (request, response) => {
     const user = requireActiveMember(request);
-    await claimLimiter.consume(user.id);
+    await claimLimiter.countRequest(user.id);
     const claim = await createClaim(dependencies, {
       ...request.body,
       placeId: request.params.id,

@@ -23,7 +23,7 @@ export function readCandidates(elements, cityLocator) {
     const { osmId, position, tags } = element;
     const { category, skipReason = findSkipReason(element, category) } = classifyTags(tags);
     if (skipReason) return { skipReason };
-    const placeCity = cityLocator.locate(element);
+    const placeCity = cityLocator.findCity(element);
     if (!placeCity) return { skipReason: 'outside the covered countries' };
     const fields = readPlaceFields(tags, placeCity.country);
     return {

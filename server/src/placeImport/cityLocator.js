@@ -31,7 +31,7 @@ function findTaggedCity(cities, cityTag, position) {
 }
 
 /**
- * Loads the cities. The returned `locate(element)` gives `{ cityId, city, country }`, or null
+ * Loads the cities. The returned `findCity(element)` gives `{ cityId, city, country }`, or null
  * outside the covered countries, and tallies its results in `counts`.
  */
 export async function createCityLocator(database) {
@@ -39,10 +39,10 @@ export async function createCityLocator(database) {
   const rows = await database.queryRows(
     `SELECT ${CANDIDATE_COLUMNS}, name_keys FROM cities WHERE NOT is_district ORDER BY id`,
   );
-  for (const city of rows) cityIndex.add(city);
+  for (const city of rows) cityIndex.addItem(city);
   const counts = { taggedCount: 0, agreeingCount: 0, missingCount: 0 };
 
-  function locate({ position, tags }) {
+  function findCity({ position, tags }) {
     const { 'addr:city': cityTag = '', 'addr:country': countryTag } = tags;
     if (COUNTRY_CODE.test(countryTag) && !Object.hasOwn(COUNTRIES, countryTag)) return null;
 
@@ -65,5 +65,5 @@ export async function createCityLocator(database) {
     return { ...byPosition, city: truncateText(cityTag, LIMITS.placeNameLength) ?? '' };
   }
 
-  return { locate, counts };
+  return { findCity, counts };
 }

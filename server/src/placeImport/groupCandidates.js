@@ -43,7 +43,7 @@ export function groupCandidates(candidates, storedPlaces) {
       candidates: [],
     };
     groups.push(group);
-    groupIndex.add(group);
+    groupIndex.addItem(group);
     for (const osmId of osmIds) groupsByOsmId.set(osmId, group);
     return group;
   }

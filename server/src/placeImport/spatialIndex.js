@@ -7,7 +7,7 @@ export function createSpatialIndex(rangeDegrees) {
   const getCellKey = ({ lat, lng }, rowOffset = 0, columnOffset = 0) =>
     `${Math.floor(lat / rangeDegrees.lat) + rowOffset},${Math.floor(lng / rangeDegrees.lng) + columnOffset}`;
 
-  function add(item) {
+  function addItem(item) {
     const key = getCellKey(item);
     if (!cells.has(key)) cells.set(key, []);
     cells.get(key).push(item);
@@ -21,5 +21,5 @@ export function createSpatialIndex(rangeDegrees) {
     return [].concat(...keys.map((key) => cells.get(key) ?? []));
   }
 
-  return { add, listNear };
+  return { addItem, listNear };
 }

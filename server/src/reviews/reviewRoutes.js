@@ -24,7 +24,7 @@ export function createReviewRouter(dependencies) {
 
   router.post('/places/:id/reviews', async (request, response) => {
     const userId = requireActiveMember(request).id;
-    await limiter.consume(userId);
+    await limiter.countRequest(userId);
     const review = await createReview(database, {
       placeId: request.params.id,
       userId,

@@ -18,7 +18,7 @@ export function createSafetyRouter({ database, clock }) {
       const userId = requireActiveMember(request).id;
       const content = { [idProperty]: request.params.id };
       const { reason } = request.body;
-      await limiter.consume(userId);
+      await limiter.countRequest(userId);
       await database.runTransaction(async (transaction) => {
         await getOtherAuthorId(transaction, content, userId);
         await addFlag(transaction, { ...content, userId, reason, now: clock.now() });
@@ -36,7 +36,7 @@ export function createSafetyRouter({ database, clock }) {
 
   router.post('/me/blocks', async (request, response) => {
     const userId = requireActiveMember(request).id;
-    await limiter.consume(userId);
+    await limiter.countRequest(userId);
     await database.runTransaction(async (transaction) => {
       const blockedUserId = await getOtherAuthorId(transaction, request.body, userId);
       await addBlock(transaction, { userId, blockedUserId, now: clock.now() });

@@ -46,7 +46,7 @@ export function createScanService(dependencies) {
     const isOcrText = product?.source === 'photo';
     const findings = product && classifyLabel(product.ingredientsText, { isOcrText });
     if (!findings?.items.length) {
-      await limiters.scanUnknownBarcode.consume(userId);
+      await limiters.scanUnknownBarcode.countRequest(userId);
       throw createMissingProductError(barcodes[0], product);
     }
     return {
@@ -57,7 +57,7 @@ export function createScanService(dependencies) {
   }
 
   async function analyzePhoto(product, { userId, photo, language, signal }) {
-    await limiters.scanPhoto.consume(userId);
+    await limiters.scanPhoto.countRequest(userId);
     const reading = await labelRecognizer.recognizeLabel(photo, { signal });
     const findings = classifyReading(reading);
     if (!findings) {
@@ -107,7 +107,7 @@ export function createScanService(dependencies) {
     if (source !== 'photo') {
       throw new ConflictError('scan_not_correctable', `Scan ${scanId} was not read from a photo`);
     }
-    await limiters.correctScan.consume(userId);
+    await limiters.correctScan.countRequest(userId);
     // The words that the member left alone are still OCR text.
     const options = { language, isOcrText: true, signal };
     const findings = classifyLabel(ingredientsText, options);

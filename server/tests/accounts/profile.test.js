@@ -80,7 +80,10 @@ describe('PATCH /me', () => {
 
   it.each([undefined, false])('refuses a first name with acceptsTerms %s', async (acceptsTerms) => {
     const user = await createTestUser(server, UNREGISTERED);
-    const { body } = await updateProfile(user, { displayName: 'Amina', acceptsTerms }).expect(400);
+    const { body } = await updateProfile(user, {
+      displayName: 'Sample author',
+      acceptsTerms,
+    }).expect(400);
     expect(body.error.details.parameter).toBe('acceptsTerms');
   });
 
@@ -89,7 +92,7 @@ describe('PATCH /me', () => {
     '1234',
     'me@mahalla.example',
     'two\nlines',
-    '\u202eAmina',
+    '\u202eSample author',
     '\u3164\u3164',
     'a'.repeat(41),
   ])('refuses the name %j', async (displayName) => {

@@ -2,13 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { createImageQueue, IMAGE_QUEUE_CAPACITY } from '../../src/media/imageQueue.js';
 
-function fillQueue(enqueue) {
-  return Promise.all(Array.from({ length: IMAGE_QUEUE_CAPACITY }, () => enqueue(setImmediate)));
+function fillQueue(enqueueTask) {
+  return Promise.all(Array.from({ length: IMAGE_QUEUE_CAPACITY }, () => enqueueTask(setImmediate)));
 }
 
 describe('createImageQueue', () => {
   it('runs one task at a time', async () => {
-    const enqueue = createImageQueue();
+    const enqueueTask = createImageQueue();
     const events = [];
     const runTask = async () => {
       events.push('start');
@@ -16,22 +16,24 @@ describe('createImageQueue', () => {
       events.push('end');
     };
 
-    await Promise.all([enqueue(runTask), enqueue(runTask)]);
+    await Promise.all([enqueueTask(runTask), enqueueTask(runTask)]);
 
     expect(events).toEqual(['start', 'end', 'start', 'end']);
   });
 
   it('rejects with a 503 while it is full', async () => {
-    const enqueue = createImageQueue();
-    fillQueue(enqueue);
+    const enqueueTask = createImageQueue();
+    fillQueue(enqueueTask);
 
-    await expect(enqueue(() => 1)).rejects.toMatchObject({ status: 503, code: 'uploads_busy' });
+    await expect(enqueueTask(() => 1)).rejects.toMatchObject({ status: 503, code: 'uploads_busy' });
   });
 
   it('regains its whole capacity after a task has failed', async () => {
-    const enqueue = createImageQueue();
-    await expect(enqueue(() => Promise.reject(new Error('Corrupt')))).rejects.toThrow('Corrupt');
+    const enqueueTask = createImageQueue();
+    await expect(enqueueTask(() => Promise.reject(new Error('Corrupt')))).rejects.toThrow(
+      'Corrupt',
+    );
 
-    await expect(fillQueue(enqueue)).resolves.toHaveLength(IMAGE_QUEUE_CAPACITY);
+    await expect(fillQueue(enqueueTask)).resolves.toHaveLength(IMAGE_QUEUE_CAPACITY);
   });
 });

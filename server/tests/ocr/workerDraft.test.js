@@ -12,7 +12,7 @@ it('resolves the latest complete pass when the deadline interrupts a retry pass'
   vi.mocked(fork).mockReturnValue(child);
   const worker = startWorkerProcess(pino({ enabled: false }));
   const controller = new AbortController();
-  const reading = worker.recognize(Buffer.alloc(0), controller.signal);
+  const reading = worker.recognizeImage(Buffer.alloc(0), controller.signal);
   child.emit('message', { type: 'draft', reading: { text: 'sugar, sa1t', confidence: 70 } });
   child.emit('message', { type: 'draft', reading: { text: 'sugar, salt', confidence: 90 } });
 

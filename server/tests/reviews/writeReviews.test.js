@@ -14,7 +14,7 @@ let client;
 
 beforeEach(async () => {
   place = await createTestPlace(server);
-  user = await createTestUser(server, { displayName: 'Amina' });
+  user = await createTestUser(server, { displayName: 'Sample author' });
   client = server.createClient(user);
 });
 
@@ -31,7 +31,12 @@ describe('POST /places/{id}/reviews', () => {
   it('returns the review with its text trimmed', async () => {
     const { body } = await postReview({ text: `  ${INPUT.text}\n` }).expect(201);
 
-    expect(body).toMatchObject({ ...INPUT, authorName: 'Amina', isOwn: true, status: 'visible' });
+    expect(body).toMatchObject({
+      ...INPUT,
+      authorName: 'Sample author',
+      isOwn: true,
+      status: 'visible',
+    });
   });
 
   it('updates the average and the count', async () => {

@@ -18,7 +18,7 @@ beforeEach(async () => {
 describe('a guest who signs in on a place returns to', () => {
   beforeEach(async () => {
     const place = await backend.createTestPlace();
-    const author = await backend.createTestUser({ displayName: 'Yusuf' });
+    const author = await backend.createTestUser({ displayName: 'Sample neighbour' });
     await backend.addReview(place, { userId: author.id });
     await backend.addPlacePhoto(place, author);
     const imagePicker = { files: [await backend.createTestImage()] };
@@ -73,7 +73,7 @@ describe('a guest who signs in on a place returns to', () => {
   });
 
   it('flagging a photo', async () => {
-    await pressLabel('Photo by Yusuf');
+    await pressLabel('Photo by Sample neighbour');
     await pressLabel('Flag this photo');
 
     await signIn();
@@ -87,14 +87,14 @@ describe('a guest who signs in on a place returns to', () => {
   });
 
   it('blocking a member', async () => {
-    await pressLabel('Options: Review by Yusuf');
-    await pressText('Block Yusuf');
+    await pressLabel('Options: Review by Sample neighbour');
+    await pressText('Block Sample neighbour');
 
     await signIn();
 
     await pressText('Block');
     await screen.findByText('No photos yet');
-    await waitFor(() => expect(screen.queryByText('Yusuf')).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText('Sample neighbour')).not.toBeOnTheScreen());
   });
 });
 

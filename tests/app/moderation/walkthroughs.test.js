@@ -125,7 +125,7 @@ describe("from a place's page", () => {
   let author;
   beforeEach(async () => {
     place = await backend.createTestPlace();
-    author = await backend.createTestUser({ displayName: 'Yusuf' });
+    author = await backend.createTestUser({ displayName: 'Sample neighbour' });
   });
 
   async function openAsModerator(route, params) {
@@ -136,7 +136,7 @@ describe("from a place's page", () => {
   it("hides a review from the review's menu", async () => {
     const review = await backend.addReview(place, { userId: author.id });
     await openAsModerator('PlaceDetail');
-    await pressLabel('Options: Review by Yusuf');
+    await pressLabel('Options: Review by Sample neighbour');
     await pressText('Hide review');
     await submitWithReason('Hide review', 'Spam or advertising');
     await waitFor(() => expect(screen.queryByText(review.text)).not.toBeOnTheScreen());
@@ -145,7 +145,7 @@ describe("from a place's page", () => {
   it('hides a photo from the viewer', async () => {
     await backend.addPlacePhoto(place, author);
     await openAsModerator('PlacePhotos');
-    await pressLabel('Photo by Yusuf');
+    await pressLabel('Photo by Sample neighbour');
     await pressLabel('Hide photo');
     await submitWithReason('Hide photo', 'Not about this place');
     expect(await screen.findByText('No photos yet')).toBeOnTheScreen();

@@ -16,7 +16,7 @@ let user;
 
 beforeEach(async () => {
   place = await backend.createTestPlace();
-  user = await backend.createTestUser({ displayName: 'Amina' });
+  user = await backend.createTestUser({ displayName: 'Sample author' });
 });
 
 function openPlace(options = {}) {
@@ -49,13 +49,13 @@ function countRows() {
 describe('the review form', () => {
   it('posts a review with a photo and shows it on the place', async () => {
     await openFilledForm({ photoCount: 1 });
-    expect(screen.getByText(/Reviews are public.*Amina/)).toBeOnTheScreen();
+    expect(screen.getByText(/Reviews are public.*Sample author/)).toBeOnTheScreen();
 
     await pressText('Post review');
 
     expect(await screen.findByText(TEXT)).toBeOnTheScreen();
     expect(await screen.findByLabelText('Rated 4.0 out of 5. Reviews: 1')).toBeOnTheScreen();
-    await screen.findAllByLabelText('Photo by Amina · Waiting for a moderator');
+    await screen.findAllByLabelText('Photo by Sample author · Waiting for a moderator');
   });
 
   it('counts characters as the server does', async () => {
@@ -163,11 +163,11 @@ describe('My reviews', () => {
 
 describe('photos', () => {
   it('swipes through the gallery in the viewer', async () => {
-    const author = await backend.createTestUser({ displayName: 'Yusuf' });
+    const author = await backend.createTestUser({ displayName: 'Sample neighbour' });
     await backend.addPlacePhoto(place, author);
     await backend.addPlacePhoto(place, user, { createdAt: '2027-01-01' });
     await openPlace();
-    await pressLabel('Photo by Yusuf');
+    await pressLabel('Photo by Sample neighbour');
 
     await act(async () =>
       fireGestureHandler(getByGestureTestId('zoomable-pan'), [{ translationX: -120 }]),

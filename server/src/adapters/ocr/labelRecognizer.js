@@ -47,7 +47,7 @@ export function createLabelRecognizer({ workerCount, logger }) {
       if (signal?.aborted) throw createTimeoutError();
       if (isClosed) throw new UnavailableError('scanner_failed', 'the label recognizer is closed');
       if (!slot.worker?.isRunning()) slot.worker = startWorkerProcess(logger);
-      return await slot.worker.recognize(imageBuffer, signal);
+      return await slot.worker.recognizeImage(imageBuffer, signal);
     } finally {
       releaseSlot(slot);
     }

@@ -28,7 +28,7 @@ export function areAdjacent(first, second) {
  * unless a line that spans both lies between them.
  */
 export function sortInReadingOrder(lines, { isRightToLeft }) {
-  function precedes(first, second) {
+  function isReadBefore(first, second) {
     if (overlapHorizontally(first, second)) return measureDrop(first, second) > 0;
     if (first.left < second.left === isRightToLeft) return false;
     return !lines.some(
@@ -45,7 +45,7 @@ export function sortInReadingOrder(lines, { isRightToLeft }) {
   const sortedLines = [];
   function visitLine(line) {
     if (!unvisited.delete(line)) return;
-    for (const other of unvisited) if (precedes(other, line)) visitLine(other);
+    for (const other of unvisited) if (isReadBefore(other, line)) visitLine(other);
     sortedLines.push(line);
   }
   linesFromTop.forEach(visitLine);

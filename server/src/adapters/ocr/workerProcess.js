@@ -51,7 +51,7 @@ export function startWorkerProcess(logger) {
     stop();
   }
 
-  async function recognize(image, signal) {
+  async function recognizeImage(image, signal) {
     try {
       return await new Promise((resolve, reject) => {
         activeJob = { resolve, reject, draft: null };
@@ -74,5 +74,5 @@ export function startWorkerProcess(logger) {
   child.on('error', (error) => handleFailure({ err: error }));
   child.on('exit', (exitCode, signal) => handleFailure({ exitCode, signal }));
 
-  return { recognize, stop, isRunning: () => isRunning };
+  return { recognizeImage, stop, isRunning: () => isRunning };
 }

@@ -1,13 +1,13 @@
 import { isConcern } from './kindQueries.js';
 import { RULES } from './ruleList.js';
 import { KINDS } from './rules/kinds.js';
-import { tokenize } from './tokenize.js';
+import { tokenizeText } from './tokenize.js';
 
 const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
 /** Returns the folded words of a term as the term files spell it. */
 export function splitTerm(term) {
-  return tokenize(term)
+  return tokenizeText(term)
     .map((token) => token.word)
     .filter(Boolean);
 }

@@ -6,7 +6,7 @@ import { resolveDashes } from './resolveDashes.js';
 import { resolveMarkers } from './resolveMarkers.js';
 import { splitArabicClitics } from './splitArabicClitics.js';
 import { splitEntries } from './splitEntries.js';
-import { cleanLabelText, tokenize } from './tokenize.js';
+import { cleanLabelText, tokenizeText } from './tokenize.js';
 
 const TRIMMED_KINDS = ['quantity', 'footnoteMark', 'conjunction', 'alternative'];
 const TRACE_WORDING_KINDS = ['trace', 'trace_suffix', 'contains', 'link', 'filler'];
@@ -31,7 +31,7 @@ export function formatEntryName({ namePrefix, spelling, sourceEntries }) {
 /** Returns the label's entries (see splitEntries.js) in label order. */
 export function parseLabel(labelText, { isOcrText }) {
   const text = cleanLabelText(labelText);
-  const tokens = splitArabicClitics(resolveDashes(tokenize(text), text));
+  const tokens = splitArabicClitics(resolveDashes(tokenizeText(text), text));
   const parts = matchTerms(tokens, { isOcrText });
   resolveMarkers(parts, text);
   const sentences = splitEntries(parts);

@@ -95,7 +95,7 @@ function isOneIngredientPerLine(text) {
  * Splits cleaned text into `{ type, word, start, end }` tokens. Words and numbers have a folded
  * `word`; an E-number is a word.
  */
-export function tokenize(text) {
+export function tokenizeText(text) {
   const isLineBreakSeparator = isOneIngredientPerLine(text);
   const tokens = [];
   for (const match of text.matchAll(TOKEN)) {
