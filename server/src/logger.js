@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import pino from 'pino';
-import { pinoHttp } from 'pino-http';
 
 // An allow-list: pg and nodemailer errors carry row values and addresses in other properties.
 function serializeError(error) {
@@ -17,33 +16,27 @@ export function createLogger({ level, destination }) {
 }
 
 /**
- * Logs one line per request. It names the route pattern and never the URL, headers or client
- * address, which would reveal positions, tokens and which mosque someone looked at.
+ * Logs one line per request, with `response.err` if a handler set it. It names the route pattern
+ * and never the URL, headers or client address, which would reveal positions, tokens and which
+ * mosque someone looked at.
  */
 export function createRequestLogger(logger) {
-  const describeRequest = (request, response, fields) => ({
-    method: request.method,
-    route: request.openapi?.openApiRoute ?? request.route?.path,
-    status: response.statusCode,
-    responseTime: fields.responseTime,
-  });
-  return pinoHttp({
-    logger,
-    quietReqLogger: true,
-    quietResLogger: true,
-    wrapSerializers: false,
-    // pino-http serializes `req` for a logger that is not used here, at 1 ms a request by default.
-    serializers: { err: serializeError, req: () => undefined },
-    genReqId: (_request, response) => {
-      const requestId = randomUUID();
-      response.setHeader('X-Request-Id', requestId);
-      return requestId;
-    },
-    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-    customSuccessObject: describeRequest,
-    customErrorObject: (request, response, error, fields) => ({
-      ...describeRequest(request, response, fields),
-      err: error,
-    }),
-  });
+  return function logRequest(request, response, next) {
+    const startTime = Date.now();
+    const reqId = randomUUID();
+    response.setHeader('X-Request-Id', reqId);
+    response.on('close', () => {
+      const fields = {
+        reqId,
+        method: request.method,
+        route: request.openapi?.openApiRoute ?? request.route?.path,
+        status: response.statusCode,
+        responseTime: Date.now() - startTime,
+        err: response.err,
+      };
+      if (response.statusCode >= 500) logger.error(fields, 'request errored');
+      else logger.info(fields, response.writableEnded ? 'request completed' : 'request aborted');
+    });
+    next();
+  };
 }

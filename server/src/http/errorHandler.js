@@ -22,7 +22,7 @@ function toApiError(error) {
 export function handleError(error, _request, response, next) {
   if (response.headersSent) return next(error);
   const { status, code, message, details } = toApiError(error);
-  // pino-http logs `response.err`. Client errors are left out: their messages quote the input.
+  // The request logger logs `response.err`. Client errors are left out: their messages quote the input.
   if (status >= 500) response.err = error;
   if (details?.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
   response.status(status).json({ error: { code, message, details } });

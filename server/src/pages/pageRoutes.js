@@ -45,7 +45,7 @@ export function createPageRouter(dependencies) {
         page = await createPage(texts, request);
       } catch (error) {
         response.status(error.status ?? 500);
-        // pino-http logs `response.err`.
+        // The request logger logs `response.err`.
         if (response.statusCode >= 500) response.err = error;
         page = createFailurePage(texts, error, request);
       }
