@@ -7,12 +7,13 @@ import { getPlaceDetails } from './placeDetails.js';
 export function createPlaceRouter({ database, clock }) {
   const router = Router();
 
+  // The searches return JSON text, which `send` would first copy into a Buffer.
   router.get('/places', async (request, response) => {
-    response.type('json').send(await searchNearbyPlaces(database, request.query, clock.now()));
+    response.type('json').end(await searchNearbyPlaces(database, request.query, clock.now()));
   });
 
   router.get('/map-places', async (request, response) => {
-    response.type('json').send(await searchPlacesInArea(database, request.query, clock.now()));
+    response.type('json').end(await searchPlacesInArea(database, request.query, clock.now()));
   });
 
   router.get('/places/:id', async ({ params, user }, response) => {
